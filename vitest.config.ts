@@ -1,0 +1,10 @@
+import { defineConfig } from "vitest/config"
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: "packages", include: ["packages/*/tests/**/*.test.ts"] } },
+      "{apps/*,dev,e2e}/vitest.config.{ts,mts}",
+    ],
+  },
+})
