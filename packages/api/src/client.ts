@@ -1,0 +1,95 @@
+import { OFFLINE_MESSAGE } from "@fixvouch/domain"
+import type { AxiosInstance, AxiosRequestConfig } from "axios"
+import { gzipSync, strToU8 } from "fflate"
+import type { z } from "zod"
+import type { Endpoint } from "./endpoint"
+import { ApiError, errorBodySchema } from "./errors"
+import { type UploadTarget, uploadSchema } from "./media"
+
+// Neither axios nor Android sets a time limit, and a connection that hangs must count as offline.
+const CALL_TIMEOUT_MS = 30_000
+const TRANSFER_TIMEOUT_MS = 180_000
+
+interface ApiOptions {
+  /** Its `baseURL` is the server's address. */
+  http: AxiosInstance
+  /** The phone's session. The portal has none here: its session is a cookie. */
+  token?: string
+}
+
+type Transfer = Pick<AxiosRequestConfig, "signal" | "onUploadProgress">
+
+export type Api = ReturnType<typeof createApi>
+
+/** Every failure is an `ApiError`. */
+export function createApi({ http, token }: ApiOptions) {
+  const authorization: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {}
+
+  async function send<Output extends z.ZodType>(request: AxiosRequestConfig, output: Output) {
+    const response = await http
+      .request<unknown>({
+        timeout: CALL_TIMEOUT_MS,
+        validateStatus: () => true,
+        ...request,
+        headers: Object.assign({}, authorization, request.headers),
+      })
+      .catch(() => {
+        throw offline()
+      })
+    if (response.status >= 300) throw errorFrom(response.data)
+
+    // A Wi-Fi login page answers 200 too. Only the expected shape shows that the server spoke.
+    const answer = output.safeParse(response.data)
+    if (!answer.success) throw offline()
+    return answer.data
+  }
+
+  return {
+    /** For image loaders and downloads, which bypass axios. */
+    authorization,
+
+    call<Input extends z.ZodType<unknown, object>, Output extends z.ZodType>(
+      endpoint: Endpoint<Input, Output>,
+      input: z.input<Input>,
+    ) {
+      return send(requestFor(endpoint, input), endpoint.output)
+    },
+
+    uploadImage(target: UploadTarget, bytes: Uint8Array, transfer?: Transfer) {
+      const request = { method: "post", url: "/api/media", params: target, ...transfer }
+      return send({ ...request, ...binaryBody(bytes, "image/jpeg") }, uploadSchema)
+    },
+  }
+}
+
+function requestFor({ method, path, gzip }: Endpoint, input: object): AxiosRequestConfig {
+  const fields = new Map<string, unknown>(Object.entries(input))
+  const url = `/api${path}`.replace(/:(\w+)/g, (_, name: string) => {
+    const value = encodeURIComponent(String(fields.get(name)))
+    fields.delete(name)
+    return value
+  })
+  const rest = Object.fromEntries(fields)
+
+  if (method === "get" || method === "delete") return { method, url, params: rest }
+  if (!gzip) return { method, url, data: rest }
+  const packed = gzipSync(strToU8(JSON.stringify(rest)), { level: 3 })
+  return { method, url, ...binaryBody(packed, "application/gzip") }
+}
+
+function binaryBody(bytes: Uint8Array, type: string): AxiosRequestConfig {
+  // axios sends the whole buffer behind a view, so it gets one that holds exactly these bytes.
+  const data = new Uint8Array(bytes).buffer
+  return { data, headers: { "Content-Type": type }, timeout: TRANSFER_TIMEOUT_MS }
+}
+
+function errorFrom(body: unknown): ApiError {
+  const parsed = errorBodySchema.safeParse(body)
+  if (!parsed.success) return offline()
+  const { code, message, ...details } = parsed.data.error
+  return new ApiError(code, message, details)
+}
+
+function offline(): ApiError {
+  return new ApiError("offline", OFFLINE_MESSAGE)
+}

@@ -1,0 +1,4 @@
+export * from "./links"
+export * from "./review"
+export * from "./sign-in"
+export * from "./sync"

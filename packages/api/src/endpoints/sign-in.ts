@@ -1,0 +1,35 @@
+import { emailInput, signInCodeInput } from "@fixvouch/domain"
+import { z } from "zod"
+import { done, endpoint, noInput } from "../endpoint"
+import { accountSchema } from "../resources"
+
+export const requestCode = endpoint({
+  method: "post",
+  path: "/sign-in/codes",
+  input: z.object({ email: emailInput }),
+  output: done,
+})
+
+const credentials = z.object({ email: emailInput, code: signInCodeInput })
+
+export const signIn = endpoint({
+  method: "post",
+  path: "/sessions",
+  input: credentials,
+  output: z.object({ token: z.string(), account: accountSchema }),
+})
+
+/** The session goes into an HttpOnly cookie, which `<img>` sends and no script can read. */
+export const signInToPortal = endpoint({
+  method: "post",
+  path: "/sessions/portal",
+  input: credentials,
+  output: accountSchema,
+})
+
+export const signOut = endpoint({
+  method: "delete",
+  path: "/sessions/current",
+  input: noInput,
+  output: done,
+})

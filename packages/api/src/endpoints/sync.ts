@@ -1,0 +1,44 @@
+import { MAX_PUSH_CHANGES } from "@fixvouch/domain"
+import { z } from "zod"
+import { endpoint, id, noInput } from "../endpoint"
+import { accountSchema, projectListingSchema, recordPageSchema, refusalSchema } from "../resources"
+
+/**
+ * Opaque; left out to start from nothing. One from a state that the server does not have, as after
+ * a restore from a backup, gets `cursor_unknown`.
+ */
+const cursor = z.string().max(200).optional()
+
+/** The account and every project that it can see, deleted ones too. */
+export const getOverview = endpoint({
+  method: "get",
+  path: "/overview",
+  input: noInput,
+  output: z.object({ account: accountSchema, projects: z.array(projectListingSchema) }),
+})
+
+/** `forbidden` means that the project is not the caller's; `not_found`, that the server lacks it. */
+export const pull = endpoint({
+  method: "get",
+  path: "/projects/:projectId/records",
+  input: z.object({ projectId: id, cursor }),
+  output: recordPageSchema,
+})
+
+/** Answers with the page after the cursor, plus the server's copy of every pushed record. */
+export const push = endpoint({
+  method: "post",
+  path: "/projects/:projectId/changes",
+  gzip: true,
+  input: z.object({
+    projectId: id,
+    cursor,
+    deviceId: z.string().regex(/^[\w-]{1,36}$/),
+    sentAt: z.int().min(0),
+    // The server checks each against `changeSchema`, so that a bad one does not hold up the rest.
+    changes: z
+      .array(z.looseObject({ id }))
+      .max(MAX_PUSH_CHANGES, `A push can hold at most ${MAX_PUSH_CHANGES} changes.`),
+  }),
+  output: recordPageSchema.extend({ refusals: z.array(refusalSchema) }),
+})

@@ -1,0 +1,7 @@
+export * from "./client"
+export type { Endpoint } from "./endpoint"
+export * as endpoints from "./endpoints"
+export * from "./errors"
+export * from "./media"
+export * from "./paths"
+export type * from "./resources"
