@@ -13,6 +13,7 @@ import { problemSchema } from "./errors"
 
 /** What counts against an owner's plan. A free company shares its longest-standing admin's. */
 const usageSchema = z.object({ unlimited: z.boolean(), projects: z.number(), links: z.number() })
+export type Usage = z.infer<typeof usageSchema>
 
 const companySchema = z.object({
   id: z.string(),

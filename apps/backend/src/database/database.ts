@@ -1,0 +1,77 @@
+import pg from "pg"
+import type { Logger } from "pino"
+import { unavailable } from "../unavailable"
+
+/** Rows come back with camelCase keys, instants as ISO strings and days as `YYYY-MM-DD`. */
+export interface Sql {
+  query<Row>(text: string, values?: unknown[]): Promise<Row[]>
+}
+
+export interface Database extends Sql {
+  pool: pg.Pool
+  transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>
+  /** Several reads of one state of the database. */
+  snapshot<T>(work: (sql: Sql) => Promise<T>): Promise<T>
+}
+
+const types = new pg.TypeOverrides()
+types.setTypeParser(pg.types.builtins.DATE, String)
+types.setTypeParser(pg.types.builtins.INT8, Number)
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString())
+
+export function openDatabase(url: string, log: Logger): Database {
+  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 20_000 })
+  // A lost connection ends the process unless something listens, on busy clients too.
+  const noteLoss = (error: Error) => log.warn(`Lost a database connection: ${error.message}`)
+  pool.on("error", noteLoss)
+  pool.on("connect", (client) => client.on("error", noteLoss))
+
+  async function inTransaction<T>(begin: string, work: (sql: Sql) => Promise<T>): Promise<T> {
+    const client = await pool.connect().catch((error) => Promise.reject(explainOutage(error)))
+    const sql = sqlOn(client)
+    let broken = false
+    try {
+      await sql.query(begin)
+      const result = await work(sql)
+      await sql.query("commit")
+      return result
+    } catch (error) {
+      await client.query("rollback").catch(() => (broken = true))
+      throw error
+    } finally {
+      client.release(broken)
+    }
+  }
+
+  return {
+    ...sqlOn(pool),
+    pool,
+    transaction: (work) => inTransaction("begin", work),
+    snapshot: (work) => inTransaction("begin isolation level repeatable read read only", work),
+  }
+}
+
+function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
+  return {
+    async query<Row>(text: string, values?: unknown[]) {
+      const { fields, rows } = await client
+        .query<unknown[]>({ text, values, rowMode: "array" })
+        .catch((error) => Promise.reject(explainOutage(error)))
+      const keys = fields.map(({ name }) => name.replace(/_(.)/g, (_, next) => next.toUpperCase()))
+      return rows.map((cells) => {
+        const row: Record<string, unknown> = {}
+        keys.forEach((key, index) => (row[key] = cells[index]))
+        return row as Row
+      })
+    },
+  }
+}
+
+// SQLSTATE classes that pass by themselves: connection, deadlock, resources, not ready, shutdown.
+const PASSING_FAULT = /^(08|40|53|55|57)/
+
+/** Tells the caller to try again, unless PostgreSQL refused the statement itself. */
+export function explainOutage(error: unknown): unknown {
+  if (error instanceof pg.DatabaseError && !PASSING_FAULT.test(error.code ?? "")) return error
+  return unavailable("The server cannot reach its database. Try again in a moment.", error)
+}

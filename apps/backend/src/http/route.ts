@@ -1,0 +1,44 @@
+import type { Endpoint } from "@fixvouch/api"
+import type { z } from "zod"
+import type { Caller, Context } from "../context"
+import { authenticate } from "../sign-in/sessions"
+import { type Exchange, readJson } from "./body"
+import { parseInput } from "./parse-input"
+
+/** A route under `/api`. */
+export interface Route {
+  method: Endpoint["method"]
+  path: string
+  handle(context: Context, exchange: Exchange): Promise<void>
+}
+
+type Operation<Who, Input extends z.ZodType, Output extends z.ZodType> = (
+  who: Who,
+  input: z.output<Input>,
+  exchange: Exchange,
+) => Promise<z.output<Output>>
+
+/** Makes routes that find out who calls, then parse the input, run one operation and answer. */
+export function routeFor<Who>(identify: (context: Context, exchange: Exchange) => Promise<Who>) {
+  return <Input extends z.ZodType, Output extends z.ZodType>(
+    { method, path, input, gzip }: Endpoint<Input, Output>,
+    operation: NoInfer<Operation<Who, Input, Output>>,
+  ): Route => ({
+    method,
+    path,
+    async handle(context, exchange) {
+      const { request, response } = exchange
+      const who = await identify(context, exchange)
+      const hasBody = method !== "get" && method !== "delete"
+      const sent = hasBody ? await readJson(exchange, gzip) : request.query
+      const parsed = parseInput(input, Object.assign({}, sent, request.params))
+      response.json(await operation(who, parsed, exchange))
+    },
+  })
+}
+
+export const publicRoute = routeFor(async (context) => context)
+export const userRoute = routeFor<Caller>(authenticate)
+
+/** The answer of an operation that has nothing to report. */
+export const DONE = { ok: true } as const

@@ -1,0 +1,31 @@
+import { addMinutes } from "date-fns"
+import type { Context } from "../context"
+import { JOBS } from "./jobs"
+import { claimJob } from "./queries"
+
+const CHECK_EVERY_MS = 30_000
+
+export async function runDueJobs(context: Context): Promise<void> {
+  for (const job of JOBS) {
+    try {
+      const now = context.now()
+      const next = addMinutes(now, job.everyMinutes)
+      if (await claimJob(context.db, job.name, now, next)) await job.run(context)
+    } catch (error) {
+      context.log.error({ err: error, job: job.name }, "A scheduled job failed")
+    }
+  }
+}
+
+/** Returns a function that stops the schedule and waits for the work under way. */
+export function scheduleJobs(context: Context): () => Promise<void> {
+  let running: Promise<void> | undefined
+  const timer = setInterval(() => {
+    running ??= runDueJobs(context).finally(() => (running = undefined))
+  }, CHECK_EVERY_MS)
+
+  return async () => {
+    clearInterval(timer)
+    await running
+  }
+}

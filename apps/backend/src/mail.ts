@@ -1,0 +1,23 @@
+import { createTransport } from "nodemailer"
+import { unavailable } from "./unavailable"
+
+/** Mail is plain text, so nothing that a user typed can become markup. */
+export type SendMail = (mail: { to: string; subject: string; text: string }) => Promise<void>
+
+const TIMEOUT_MS = 8000
+
+export function createMailer(url: string, from: string): SendMail {
+  const transport = createTransport({
+    url,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  })
+  return async (mail) => {
+    try {
+      await transport.sendMail({ ...mail, from })
+    } catch (error) {
+      throw unavailable("The e-mail could not be sent. Try again in a few minutes.", error)
+    }
+  }
+}

@@ -1,0 +1,33 @@
+import { ApiError, type UploadTarget } from "@fixvouch/api"
+import { findOwnerRole } from "../accounts/queries"
+import type { Context } from "../context"
+import type { Exchange } from "../http/body"
+import { requireAccess, requirePermission } from "../projects/access"
+import { authenticate } from "../sign-in/sessions"
+import { type MediaOwner, userCanSee } from "./queries"
+
+export async function requireUploader(
+  context: Context,
+  exchange: Exchange,
+  target: UploadTarget,
+): Promise<MediaOwner> {
+  const { db, user } = await authenticate(context, exchange)
+  if ("projectId" in target) {
+    await requireAccess(db, target.projectId, user.id, "edit")
+  } else if ("brandOwnerId" in target) {
+    requirePermission(await findOwnerRole(db, target.brandOwnerId, user.id), "editBranding")
+  } else {
+    throw new ApiError("forbidden", "Only the contractor uploads through a link.")
+  }
+  return target
+}
+
+/** A key is no permission. Someone else's photo looks like one that does not exist. */
+export async function requireViewer(context: Context, exchange: Exchange, key: string) {
+  const { db, user } = await authenticate(context, exchange)
+  if (!(await userCanSee(db, key, user.id))) throw noSuchPhoto()
+}
+
+export function noSuchPhoto(): ApiError {
+  return new ApiError("not_found", "There is no such photo.")
+}
