@@ -1,0 +1,20 @@
+import type { LucideIcon } from "lucide-react-native"
+import { View } from "react-native"
+import { useResolveClassNames } from "uniwind"
+
+interface IconProps {
+  as: LucideIcon
+  size?: number
+  /** A text colour, such as `text-muted-foreground`. */
+  className?: string
+}
+
+/** Screen readers skip it: the control around an icon carries the label. */
+export function Icon({ as: Glyph, size = 20, className }: IconProps) {
+  const { color } = useResolveClassNames(className || "text-foreground")
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color} />
+    </View>
+  )
+}

@@ -1,0 +1,10 @@
+@import "tailwindcss";
+@import "uniwind";
+@import "@fixvouch/theme/tokens.css";
+
+/* Named, so that an entry in another folder that imports this file finds the classes too. */
+@source "./{components,navigation,screens}";
+
+@theme {
+  --radius-lg: 10px;
+}

@@ -1,0 +1,37 @@
+import type { PlanLimit, Project, ProjectInput } from "@fixvouch/domain"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+/** Every screen with its params. They are plain data, so that a pending action can store them. */
+export type Routes = {
+  Projects: undefined
+  NewProject: { owner: Pick<Project, "ownerType" | "ownerId">; typed?: ProjectInput }
+  EditProject: { projectId: string }
+  Project: { projectId: string }
+
+  Camera: { projectId: string }
+  ItemEditor: { projectId: string; itemId: string }
+  Item: { projectId: string; itemId: string }
+  Markup: { projectId: string; photoId: string }
+  PhotoViewer: { projectId: string; photoId: string }
+
+  SendLink: { projectId: string; itemIds?: string[] }
+  Links: { projectId: string }
+  Review: { projectId: string; itemId?: string }
+  CopyToAccount: { projectId: string }
+  Sync: undefined
+
+  Report: { projectId: string }
+
+  SignIn: undefined
+  Settings: undefined
+  Company: undefined
+  Paywall: { limit?: PlanLimit }
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends Routes {}
+  }
+}
