@@ -6,7 +6,7 @@ export const PAPERS = {
   letter: { width: 612, height: 792 },
 }
 
-export const MARGIN = { side: 40, top: 28, bottom: 48 }
+export const MARGIN = { side: 40, top: 28, bottom: 52 }
 
 export const COLORS = {
   ink: "#171717",

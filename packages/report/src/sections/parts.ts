@@ -26,7 +26,7 @@ export interface Setting extends Typesetter {
 }
 
 export const STATUS_WIDTH = 70
-const PILL_PADDING = 6
+const PADDING = 6
 const COUNT_WIDTH = 70
 
 export function sectionTitle({ lines, width }: Setting, title: string): Block[] {
@@ -35,20 +35,21 @@ export function sectionTitle({ lines, width }: Setting, title: string): Block[] 
 
 export function groupHeading({ lines, width }: Setting, group: ItemGroup<Item>): Block[] {
   if (!group.title) return []
-  const titleWidth = width - COUNT_WIDTH
+  const titleWidth = width - COUNT_WIDTH - 2 * PADDING
   const count = countOf(group.items.length, "item")
   const heading = sideBySide([
+    { width: PADDING, blocks: [] },
     { width: titleWidth, blocks: lines(oneLine(group.title), TYPE.strong, titleWidth) },
     { width: COUNT_WIDTH, blocks: lines(count, { ...TYPE.quiet, align: "right" }, COUNT_WIDTH) },
   ])
-  return [onGround(stack([space(5), ...heading, space(5)]), width, COLORS.panel, 6)]
+  return [onGround(stack([space(5), ...heading, space(5)]), width, COLORS.panel)]
 }
 
 /** A status on its tint, at the right of its column and centred on a line of the given height. */
 export function statusPill({ lines, widthOf }: Setting, status: Status, height: number): Block {
   const tone = TONES[STATUS_TONES[status]]
   const style: TextStyle = { ...TYPE.label, color: tone.text, leading: height, align: "centre" }
-  const width = widthOf(STATUS_LABELS[status], style) + 2 * PILL_PADDING
+  const width = widthOf(STATUS_LABELS[status], style) + 2 * PADDING
   const label = stack(lines(STATUS_LABELS[status], style, width))
   return {
     height,

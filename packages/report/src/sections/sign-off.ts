@@ -10,19 +10,15 @@ const STATEMENT =
 export function signOff(setting: Setting): Block {
   const { lines } = setting
   const width = (setting.width - GUTTER) / 2
-  const blank = (label: string, room: number) => [
-    space(room),
-    rule(width, COLORS.line),
-    space(2),
-    ...lines(label, TYPE.label, width),
-  ]
+  const blank = (label: string, room: number) =>
+    stack([space(room), rule(width, COLORS.line), space(2), ...lines(label, TYPE.label, width)])
   const party = (title: string) => ({
     width: width + GUTTER,
     blocks: [
       ...lines(title, TYPE.heading, width),
-      ...blank("Name", 26),
-      ...blank("Signature", 38),
-      ...blank("Date", 26),
+      blank("Name", 26),
+      blank("Signature", 38),
+      blank("Date", 26),
     ],
   })
   return stack([
