@@ -1,0 +1,5 @@
+export { writeSpreadsheet } from "./export"
+export type { SheetItem } from "./items"
+export { readSpreadsheet } from "./read-spreadsheet"
+export { SheetError } from "./sheet"
+export { textKey } from "./words"
