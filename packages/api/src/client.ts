@@ -1,10 +1,11 @@
-import { OFFLINE_MESSAGE } from "@fixvouch/domain"
+import { OFFLINE_MESSAGE, type PhotoSize } from "@fixvouch/domain"
 import type { AxiosInstance, AxiosRequestConfig } from "axios"
 import { gzipSync, strToU8 } from "fflate"
 import type { z } from "zod"
 import type { Endpoint } from "./endpoint"
 import { ApiError, errorBodySchema } from "./errors"
-import { type UploadTarget, uploadSchema } from "./media"
+import { jpegSchema, type UploadTarget, uploadSchema } from "./media"
+import { mediaPath } from "./paths"
 
 // Neither axios nor Android sets a time limit, and a connection that hangs must count as offline.
 const CALL_TIMEOUT_MS = 30_000
@@ -36,6 +37,9 @@ export function createApi({ http, token }: ApiOptions) {
       .catch(() => {
         throw offline()
       })
+    if (response.status === 404 && request.responseType === "arraybuffer") {
+      throw new ApiError("not_found", "The server does not have this file.")
+    }
     if (response.status >= 300) throw errorFrom(response.data)
 
     // A Wi-Fi login page answers 200 too. Only the expected shape shows that the server spoke.
@@ -45,7 +49,7 @@ export function createApi({ http, token }: ApiOptions) {
   }
 
   return {
-    /** For image loaders and downloads, which bypass axios. */
+    /** For image components, which bypass axios. */
     authorization,
 
     call<Input extends z.ZodType<unknown, object>, Output extends z.ZodType>(
@@ -53,6 +57,11 @@ export function createApi({ http, token }: ApiOptions) {
       input: z.input<Input>,
     ) {
       return send(requestFor(endpoint, input), endpoint.output)
+    },
+
+    downloadImage(remoteKey: string, size: PhotoSize): Promise<Uint8Array> {
+      const url = mediaPath(remoteKey, size)
+      return send({ url, responseType: "arraybuffer", timeout: TRANSFER_TIMEOUT_MS }, jpegSchema)
     },
 
     uploadImage(target: UploadTarget, bytes: Uint8Array, transfer?: Transfer) {

@@ -6,7 +6,8 @@ import { id } from "./endpoint"
 export const uploadTargetSchema = z.union(
   [
     z.strictObject({ projectId: id }),
-    z.strictObject({ linkId: id, itemId: id }),
+    /** With an `uploadId` of the caller's choice, a repeat makes no second photo. */
+    z.strictObject({ linkId: id, itemId: id, uploadId: id.optional() }),
     /** A report logo, for this user or company. */
     z.strictObject({ brandOwnerId: id }),
   ],
@@ -20,3 +21,8 @@ export const uploadSchema = z.object({
   height: z.number(),
 })
 export type Upload = z.infer<typeof uploadSchema>
+
+export const jpegSchema = z
+  .custom<ArrayBuffer>()
+  .transform((body) => new Uint8Array(body))
+  .refine((bytes) => bytes[0] === 0xff && bytes[1] === 0xd8)

@@ -14,8 +14,8 @@ export const MAX_LENGTH = {
 } as const
 
 export const MAX_ITEM_NUMBER = 1_000_000
-export const MAX_MARKS = 200
-export const MAX_MARK_POINTS = 500
+export const MAX_MARKS = 100
+export const MAX_MARK_POINTS = 200
 export const MAX_LINK_ITEMS = 2000
 export const MAX_SUBMISSION_PHOTOS = 10
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024

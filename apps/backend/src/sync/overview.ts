@@ -7,6 +7,7 @@ import { writeCursor } from "./cursor"
 export async function readOverview(caller: Caller) {
   const listed = await findProjectsOf(caller.db, caller.user.id)
   return {
+    serverTime: caller.now().toISOString(),
     account: await readAccount(caller),
     projects: listed.map(({ role, tag, counts, people, ...project }) => ({
       project,

@@ -14,7 +14,11 @@ export const getOverview = endpoint({
   method: "get",
   path: "/overview",
   input: noInput,
-  output: z.object({ account: accountSchema, projects: z.array(projectListingSchema) }),
+  output: z.object({
+    serverTime: z.string(),
+    account: accountSchema,
+    projects: z.array(projectListingSchema),
+  }),
 })
 
 /** `forbidden` means that the project is not the caller's; `not_found`, that the server lacks it. */

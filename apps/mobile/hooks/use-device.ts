@@ -1,0 +1,15 @@
+import { createContext, use } from "react"
+import type { Services } from "@/services/services"
+import type { Device } from "@/session/device"
+
+export const DeviceContext = createContext<Device | null>(null)
+
+export function useDevice(): Device {
+  const device = use(DeviceContext)
+  if (!device) throw new Error("useDevice needs a DeviceContext above it.")
+  return device
+}
+
+export function useServices(): Services {
+  return useDevice().services
+}

@@ -1,0 +1,21 @@
+import axios from "axios"
+import * as SecureStore from "expo-secure-store"
+import { phoneAccountStorage } from "./phone-account-storage"
+import { phoneFiles } from "./phone-files"
+import type { Services } from "./services"
+
+const TOKEN_KEY = "session-token"
+
+export function phoneServices(): Services {
+  return {
+    http: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
+    files: phoneFiles,
+    accountStorage: phoneAccountStorage(),
+    sessionToken: {
+      load: () => SecureStore.getItemAsync(TOKEN_KEY),
+      save: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+      clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+    },
+    now: () => new Date(),
+  }
+}

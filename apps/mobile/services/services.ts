@@ -1,0 +1,21 @@
+import type { AxiosInstance } from "axios"
+import type { RecordStorage } from "../store/record-storage"
+import type { Files } from "./files"
+
+/** What the app needs from its surroundings. The entry point hands it in. */
+export interface Services {
+  /** Its `baseURL` is the server's address. */
+  http: AxiosInstance
+  files: Files
+  /** A database for each account, so that two people on one phone never see each other's work. */
+  accountStorage: {
+    open(userId: string): Promise<RecordStorage>
+    erase(userId: string): Promise<void>
+  }
+  sessionToken: {
+    load(): Promise<string | null>
+    save(token: string): Promise<void>
+    clear(): Promise<void>
+  }
+  now: () => Date
+}

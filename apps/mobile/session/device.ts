@@ -1,0 +1,115 @@
+import { type Account, type Api, createApi, endpoints } from "@fixvouch/api"
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import { randomUUID } from "expo-crypto"
+import { Image } from "expo-image"
+import { createStore } from "zustand/vanilla"
+import type { Services } from "../services/services"
+import { keyValueStorage } from "../store/key-value-storage"
+import type { RecordStorage } from "../store/record-storage"
+import { RecordStore } from "../store/record-store"
+import { withSecondCopy } from "../store/second-copy"
+import { Sync } from "../sync/sync"
+import { forgetAccount, recallAccount, rememberAccount } from "./remembered-account"
+import { startSyncTriggers } from "./sync-triggers"
+
+/** The signed-in user's area. The guest's has no API and no sync, so it cannot reach the network. */
+export interface Session {
+  userId: string
+  api: Api
+  store: RecordStore
+  sync: Sync
+}
+
+/** The areas on this phone, and signing in and out. */
+export class Device {
+  readonly state = createStore<{ session: Session | null }>(() => ({ session: null }))
+  private stopWatching = () => {}
+
+  private constructor(
+    readonly services: Services,
+    readonly guest: RecordStore,
+  ) {}
+
+  static async start(services: Services): Promise<Device> {
+    const secondCopy = await services.accountStorage.open("guest")
+    const storage = withSecondCopy(keyValueStorage(AsyncStorage), secondCopy)
+    const device = new Device(services, await startStore(services, null, storage))
+
+    // A token can outlive an uninstall on iOS, so it counts only beside a remembered account. If it
+    // cannot be read, her work still opens, and sync asks her to sign in again.
+    const account = await recallAccount()
+    if (account) await device.enter(account, await services.sessionToken.load().catch(() => null))
+    return device
+  }
+
+  async requestCode(email: string): Promise<void> {
+    await createApi({ http: this.services.http }).call(endpoints.requestCode, { email })
+  }
+
+  async signIn(email: string, code: string): Promise<void> {
+    const anonymous = createApi({ http: this.services.http })
+    const { token, account } = await anonymous.call(endpoints.signIn, { email, code })
+    // In this order, no crash can leave one user's work beside another's token.
+    await this.signOut()
+    await this.services.sessionToken.save(token)
+    await rememberAccount(account)
+    await this.enter(account, token)
+  }
+
+  /** Her records stay in her own database, unsent work too, for the next time she signs in. */
+  async signOut(): Promise<void> {
+    const { session } = this.state.getState()
+    if (!session) return
+    await forgetAccount()
+    await this.stop()
+    await this.services.sessionToken.clear()
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
+    // Without a signal the server's row stays, but nobody holds its token any more.
+    session.api.call(endpoints.signOut, {}).catch(() => {})
+  }
+
+  /** Removes the account's records and photos from the phone. Guest work stays. */
+  async eraseAccount(): Promise<void> {
+    const { session } = this.state.getState()
+    if (!session) return
+    await this.stop()
+    await session.store.photos.erase()
+    await this.services.accountStorage.erase(session.userId)
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()])
+    // Last, so that after a crash the server can say once more that the account is gone.
+    await forgetAccount()
+    await this.services.sessionToken.clear()
+  }
+
+  /** Ends sync and closes the account's store. */
+  async stop(): Promise<void> {
+    const { session } = this.state.getState()
+    this.stopWatching()
+    this.state.setState({ session: null })
+    session?.sync.stop()
+    await session?.store.close()
+  }
+
+  private async enter(account: Account, token: string | null): Promise<void> {
+    const { services } = this
+    const userId = account.id
+    const api = createApi({ http: services.http, token: token ?? undefined })
+    const store = await startStore(services, userId, await services.accountStorage.open(userId))
+    const sync = new Sync(store, api, account)
+
+    const unsubscribe = sync.state.subscribe((state, previous) => {
+      if (state.problem?.code === "account_deleted") void this.eraseAccount()
+      else if (state.account !== previous.account) void rememberAccount(state.account)
+    })
+    const stopTriggers = startSyncTriggers(sync, store)
+    this.stopWatching = () => {
+      unsubscribe()
+      stopTriggers()
+    }
+    this.state.setState({ session: { userId, api, store, sync } })
+  }
+}
+
+function startStore({ files, now }: Services, userId: string | null, storage: RecordStorage) {
+  return RecordStore.start({ userId, storage, files, now, newId: randomUUID })
+}

@@ -1,0 +1,72 @@
+import type { Role } from "@fixvouch/domain"
+import * as make from "./new-rows"
+import { withMarkup } from "./photo-actions"
+import { imageOf } from "./photo-folder"
+import type { ProjectRef, RecordStore } from "./record-store"
+import type { PhotoRow, Row } from "./rows"
+import { type DevicePhoto, shownRecord } from "./shown"
+
+/**
+ * Copies a project and its files into another area under new ids, and returns the copy's id. The
+ * records are saved in one write, after the files, so an interruption leaves no half copy.
+ */
+export async function copyProject(
+  source: ProjectRef,
+  store: RecordStore,
+  owner: make.Owner & { role: Role },
+  onProgress?: (photosDone: number, photos: number) => void,
+): Promise<string> {
+  const { project, contractors, items, drafts, photos } = await source.store.read(
+    source.id,
+    (rows) => ({ ...rows.lists(), project: shownRecord(rows.require("project", source.id)) }),
+  )
+  const copy = { store, id: store.newId() }
+  const newIds = new Map([...contractors, ...items, ...drafts].map(({ id }) => [id, store.newId()]))
+  const newId = (id: string) => newIds.get(id) ?? store.newId()
+  const contractorOf = ({ contractorId }: { contractorId: string | null }) => ({
+    contractorId: newIds.get(contractorId ?? "") ?? null,
+  })
+
+  const rows: Row[] = [
+    make.newProjectRow(copy, owner, { ...make.projectValues(project), deletedAt: null }),
+  ]
+  for (const contractor of contractors) {
+    rows.push(make.newContractorRow(copy, newId(contractor.id), make.contractorValues(contractor)))
+  }
+  for (const item of items) {
+    const values = { ...make.itemValues(item), ...contractorOf(item) }
+    rows.push(
+      make.newItemRow(copy, { ...item, id: newId(item.id) }, values, new Date(item.createdAt)),
+    )
+  }
+  for (const draft of drafts) {
+    rows.push({ type: "draft", record: { ...draft, ...contractorOf(draft), id: newId(draft.id) } })
+  }
+
+  const livePhotos = photos.filter((photo) => !photo.deletedAt)
+  for (const [index, photo] of livePhotos.entries()) {
+    const row = await copyPhoto(source, copy, { ...photo, itemId: newId(photo.itemId) })
+    rows.push(drafts.some(({ id }) => id === photo.itemId) ? { ...row, draft: true } : row)
+    onProgress?.(index + 1, livePhotos.length)
+  }
+
+  const summary = { role: owner.role, copiedFrom: source.id }
+  await store.update(copy.id, () => ({ put: rows, summary }))
+  return copy.id
+}
+
+async function copyPhoto(
+  source: ProjectRef,
+  copy: ProjectRef,
+  photo: DevicePhoto,
+): Promise<PhotoRow> {
+  const copyImage = (original: boolean) =>
+    copy.store.photos.copyFrom(source.store.photos, imageOf(source.id, photo, original), copy.id)
+
+  const fixed = { ...photo, id: copy.store.newId() }
+  const row = make.newPhotoRow(copy, fixed, await copyImage(true), new Date(photo.createdAt))
+  const markupPath = photo.markup && (await copyImage(false))
+  return photo.markup && markupPath
+    ? withMarkup(copy.store, row, photo.markup.marks, markupPath)
+    : row
+}

@@ -1,0 +1,26 @@
+import type { ProjectRef } from "./record-store"
+import { isEditable, type Row } from "./rows"
+import { isDraft, unsentOf } from "./unsent"
+
+/** Removes the rows that the server never had, and returns the others to the server's copy. */
+export function withoutUnsent(rows: Row[]) {
+  const put: Row[] = []
+  const remove: string[] = []
+  for (const row of rows) {
+    if (!isDraft(row) && !unsentOf(row)) continue
+    if (!isEditable(row) || row.record.version === 0) remove.push(row.record.id)
+    else if (row.type !== "photo") put.push({ ...row, edits: [], refusal: undefined })
+    else put.push({ type: "photo", record: row.record, edits: [] })
+  }
+  return { put, remove }
+}
+
+/** Gives up a draft, or a record's unsent edits. A new item takes its photos with it. */
+export function discardUnsent({ store, id }: ProjectRef, recordIds: string[]): Promise<void> {
+  return store.update(id, (rows) => {
+    const chosen = withoutUnsent(recordIds.flatMap((recordId) => rows.get(recordId) ?? []))
+    const gone = new Set(chosen.remove)
+    const orphans = rows.lists().photos.filter((photo) => gone.has(photo.itemId))
+    return { put: chosen.put, remove: [...gone, ...orphans.map((photo) => photo.id)] }
+  })
+}

@@ -1,0 +1,49 @@
+import { type Edit, MAX_CHANGE_EDITS } from "@fixvouch/domain"
+import type { RecordStore } from "./record-store"
+import type { EditableRow } from "./rows"
+
+type ValuesOf<R extends EditableRow> = R["edits"][number]["values"]
+
+/** The row with one more unsent edit. It replaces earlier unsent values, and gets a fresh try. */
+export function withEdit<R extends EditableRow>(
+  store: RecordStore,
+  row: R,
+  values: ValuesOf<R>,
+  at = store.now().getTime(),
+): R {
+  const earlier = withoutFields(row.edits, Object.keys(values))
+  const edit = { id: store.newId().slice(-12), at, seen: row.record.version, values }
+  return { ...row, edits: [...withinLimit(earlier), edit], refusal: undefined }
+}
+
+export function withoutFields(edits: Edit<object>[], fields: string[]): Edit<object>[] {
+  return edits.map((edit) => {
+    const left = Object.entries(edit.values).filter(([field]) => !fields.includes(field))
+    return { ...edit, values: Object.fromEntries(left) }
+  })
+}
+
+/** Makes room by dropping the oldest emptied edit. The first stays, as it dates a new record. */
+function withinLimit(edits: Edit<object>[]): Edit<object>[] {
+  if (edits.length < MAX_CHANGE_EDITS) return edits
+  const spent = edits.find((edit, index) => index > 0 && Object.keys(edit.values).length === 0)
+  return edits.filter((edit) => edit !== spent)
+}
+
+/**
+ * The row with an edit of the values that differ from those shown, or nothing. Saving a field that
+ * the user did not change would beat a colleague's edit to it.
+ */
+export function withChanges<R extends EditableRow>(
+  store: RecordStore,
+  row: R,
+  shown: object,
+  values: ValuesOf<R>,
+  at?: number,
+): R[] {
+  const current = new Map<string, unknown>(Object.entries(shown))
+  const changed = Object.entries(values).filter(
+    ([field, value]) => value !== undefined && value !== current.get(field),
+  )
+  return changed.length > 0 ? [withEdit(store, row, Object.fromEntries(changed), at)] : []
+}

@@ -1,0 +1,68 @@
+import type { Mark, Photo } from "@fixvouch/domain"
+import { withEdit } from "./edits"
+import { newPhotoRow } from "./new-rows"
+import type { ImageUris } from "./photo-folder"
+import type { ProjectRef, RecordStore } from "./record-store"
+import type { PhotoRow } from "./rows"
+
+/** A photo that has been made upright and sized, and is still in the cache. */
+export interface PreparedPhoto extends Pick<Photo, "width" | "height"> {
+  uris: ImageUris
+}
+
+/** For an item or a saved draft. Returns the photo's id. */
+export async function addPhoto(
+  project: ProjectRef,
+  itemId: string,
+  kind: Photo["kind"],
+  { uris, width, height }: PreparedPhoto,
+): Promise<string> {
+  const { store } = project
+  const localPath = await store.photos.adopt(project.id, uris)
+  const id = store.newId()
+  await store.update(project.id, (rows) => {
+    const owner = rows.find("draft", itemId) ?? rows.require("item", itemId)
+    const row = newPhotoRow(project, { id, itemId, kind, width, height }, localPath)
+    return { put: [owner.type === "draft" ? { ...row, draft: true } : row] }
+  })
+  return id
+}
+
+export function deletePhoto({ store, id }: ProjectRef, photoId: string): Promise<void> {
+  return store.update(id, (rows) => {
+    const row = rows.require("photo", photoId)
+    // No server has to hear of these, and removing the row frees their files.
+    if (row.draft || !store.synced) return { remove: [photoId] }
+    return { put: [withEdit(store, row, { deletedAt: store.now().toISOString() })] }
+  })
+}
+
+export async function saveMarkup(
+  { store, id }: ProjectRef,
+  photoId: string,
+  marks: Mark[],
+  flattened: ImageUris,
+): Promise<void> {
+  const path = await store.photos.adopt(id, flattened)
+  await store.update(id, (rows) => ({
+    put: [withMarkup(store, rows.require("photo", photoId), marks, path)],
+  }))
+}
+
+export function clearMarkup({ store, id }: ProjectRef, photoId: string): Promise<void> {
+  return store.update(id, (rows) => ({
+    put: [withEdit(store, rows.require("photo", photoId), { markup: null })],
+  }))
+}
+
+/** A markup is always an edit of its own, as it waits on the device until its file is uploaded. */
+export function withMarkup(
+  store: RecordStore,
+  row: PhotoRow,
+  marks: Mark[],
+  markupPath: string,
+  at?: number,
+): PhotoRow {
+  const unsent = { ...row, markupPath, markupKey: undefined, upload: undefined }
+  return withEdit(store, unsent, { markup: { marks, remoteKey: null } }, at)
+}

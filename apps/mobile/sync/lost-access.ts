@@ -1,0 +1,29 @@
+import type { Problem } from "@fixvouch/api"
+import type { ProjectRef } from "../store/record-store"
+import { isEditable } from "../store/rows"
+import { holdsUnsentWork } from "../store/summary"
+import { isDraft } from "../store/unsent"
+
+const refusal: Problem = {
+  code: "forbidden",
+  message: "You no longer have access to this project.",
+}
+
+/** The project leaves the phone, except for the user's own unsent work and the items it is on. */
+export async function leaveProject({ store, id }: ProjectRef): Promise<void> {
+  if (await store.removeProject(id, holdsUnsentWork)) return
+  if (store.summary(id)?.removed) return
+
+  await store.update(id, (rows) => {
+    const { unsent } = rows.lists()
+    const hers = new Set([id, ...unsent.flatMap((record) => [record.id, record.itemId])])
+    const others = rows.all().filter((row) => !hers.has(row.record.id) && !isDraft(row))
+    const refused = unsent.map((record) => rows.get(record.id)).filter(isEditable)
+    return {
+      put: refused.map((row) => ({ ...row, refusal })),
+      remove: others.map((row) => row.record.id),
+      summary: { removed: true, role: "viewer", people: {}, cursor: undefined, keep: undefined },
+    }
+  })
+  await store.read(id, (rows) => store.photos.keepOnlyNamed(id, rows.lists()))
+}

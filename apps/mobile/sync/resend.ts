@@ -1,0 +1,119 @@
+// After the server is restored from a backup, the device holds work that the server once had and
+// has lost. This turns that work back into unsent edits. Links and submissions are the server's
+// own, so they cannot be sent again, but a contractor's photos are, where the device has them.
+import { type Api, hasCode } from "@fixvouch/api"
+import type { Edit } from "@fixvouch/domain"
+import { withChanges } from "../store/edits"
+import * as make from "../store/new-rows"
+import { withMarkup } from "../store/photo-actions"
+import { imageOf } from "../store/photo-folder"
+import { ProjectRows } from "../store/project-rows"
+import type { ProjectRef } from "../store/record-store"
+import { type EditableRow, isEditable, type PhotoRow, type Row } from "../store/rows"
+import { shownPhoto } from "../store/shown"
+import { withRecords } from "./answers"
+import { pagesAfter } from "./exchange"
+
+interface Resend extends ProjectRef {
+  /** A time on the server's clock, as the device's clock would have read it. */
+  onDeviceClock: (instant: string) => Date
+}
+
+/** The fresh pull and the edits that it calls for are one write, so a crash loses neither. */
+export async function resendProject(api: Api, project: ProjectRef, clockAheadMs: number) {
+  const { onServer, cursor } = await pullAfresh(api, project.id)
+  const resend: Resend = {
+    ...project,
+    onDeviceClock: (instant) => new Date(Date.parse(instant) + clockAheadMs),
+  }
+
+  await project.store.update(project.id, (rows) => {
+    const put = new Map(onServer)
+    const remove: string[] = []
+    for (const row of rows.all()) {
+      const { id } = row.record
+      const server = onServer.get(id)
+      if (isEditable(row)) put.set(id, mend(resend, row, isEditable(server) ? server : undefined))
+      else if (row.type !== "draft" && !server) remove.push(id)
+    }
+    return { put: [...put.values()], remove, summary: { cursor } }
+  })
+}
+
+async function pullAfresh(api: Api, projectId: string) {
+  const onServer = new Map<string, Row>()
+  let cursor: string | undefined
+  try {
+    for await (const page of pagesAfter(api, projectId)) {
+      withRecords(new ProjectRows(true), page.records).forEach((row, id) => onServer.set(id, row))
+      cursor = page.cursor
+    }
+  } catch (error) {
+    if (!hasCode(error, "not_found")) throw error
+  }
+  return { onServer, cursor }
+}
+
+/** The server's row or a new one, then an edit for what was lost, then the edits not yet sent. */
+function mend(resend: Resend, local: EditableRow, server?: EditableRow): EditableRow {
+  if (!server && local.record.version === 0) return local
+
+  let row = server ?? recreate(resend, local)
+  const isAhead =
+    local.record.version > row.record.version || local.record.updatedAt > row.record.updatedAt
+  const lostAt =
+    isAhead && local.record.version > 0 ? resend.onDeviceClock(local.record.updatedAt) : undefined
+
+  if (lostAt) {
+    const [edited] = withChanges(resend.store, row, valuesOf(row), valuesOf(local), +lostAt)
+    row = edited ?? row
+  }
+  if (row.type === "photo" && local.type === "photo") row = withFiles(resend, row, local, lostAt)
+  return followedBy(row, local.edits)
+}
+
+function recreate(resend: Resend, { type, record }: EditableRow): EditableRow {
+  const createdAt = resend.onDeviceClock(record.createdAt)
+  switch (type) {
+    case "project":
+      return make.newProjectRow(resend, record, {}, createdAt)
+    case "contractor":
+      return make.newContractorRow(resend, record.id, {}, createdAt)
+    case "item":
+      return make.newItemRow(resend, record, {}, createdAt)
+    case "photo":
+      return make.newPhotoRow(resend, record, undefined, createdAt)
+  }
+}
+
+function valuesOf({ type, record }: EditableRow) {
+  switch (type) {
+    case "project":
+      return make.projectValues(record)
+    case "contractor":
+      return make.contractorValues(record)
+    case "item":
+      return make.itemValues(record)
+    case "photo":
+      return { deletedAt: record.deletedAt }
+  }
+}
+
+/** A photo with a local path and no remote key is uploaded, be it taken here or fetched. */
+function withFiles({ store, id }: Resend, row: PhotoRow, local: PhotoRow, lostAt?: Date): PhotoRow {
+  const photo = shownPhoto({ ...local, edits: [] })
+  const fullSize = (original: boolean) => store.photos.pathOf(imageOf(id, photo, original), "full")
+  const { markupPath, markupKey } = local
+  const withPaths = { ...row, markupPath, markupKey, localPath: local.localPath ?? fullSize(true) }
+
+  const markupIsLost = photo.markup?.remoteKey !== row.record.markup?.remoteKey
+  const isRedrawn = local.edits.some((edit) => "markup" in edit.values)
+  const path = fullSize(false)
+  if (!lostAt || !photo.markup || !markupIsLost || isRedrawn || !path) return withPaths
+  return withMarkup(store, withPaths, photo.markup.marks, path, +lostAt)
+}
+
+/** The versions that these edits had seen are gone with the backup. */
+function followedBy<R extends EditableRow>(row: R, unsent: Edit<object>[]): R {
+  return { ...row, edits: [...row.edits, ...unsent.map((edit) => ({ ...edit, seen: 0 }))] }
+}

@@ -1,0 +1,133 @@
+import { type Account, type Api, ApiError, endpoints, type Problem } from "@fixvouch/api"
+import { OFFLINE_MESSAGE } from "@fixvouch/domain"
+import { createStore, type StoreApi } from "zustand/vanilla"
+import type { RecordStore } from "../store/record-store"
+import { oneAtATime } from "./one-at-a-time"
+import { PhotoDownloads } from "./photo-downloads"
+import { PhotoUploads } from "./photo-uploads"
+import { syncProject } from "./sync-project"
+
+export interface SyncState {
+  /** As the server last described it. */
+  account: Account
+  running: boolean
+  /** Why the last round failed: `offline`, `signed_out`, or something else. */
+  problem: Problem | null
+  lastSyncedAt: string | null
+}
+
+/** Keeps an account's store and the server in agreement. It has no timers: others say when. */
+export class Sync {
+  readonly state: StoreApi<SyncState>
+  readonly downloads: PhotoDownloads
+  private readonly uploads: PhotoUploads
+  private readonly stopper = new AbortController()
+  /** For each project, the circumstances under which its refused records were last pushed. */
+  private readonly lastTried = new Map<string, string>()
+
+  /** One round: pushes and pulls every project's records and reads the account. It can reject. */
+  readonly records = oneAtATime(() => this.round())
+  private readonly upload = oneAtATime(() => this.uploads.run())
+  private readonly download = oneAtATime(() => this.downloads.run())
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly api: Api,
+    account: Account,
+  ) {
+    this.state = createStore<SyncState>(() => ({
+      account,
+      running: false,
+      problem: null,
+      lastSyncedAt: null,
+    }))
+    this.uploads = new PhotoUploads(store, api, this.stopper.signal)
+    this.downloads = new PhotoDownloads(store, api, this.stopper.signal)
+  }
+
+  /** Sends everything now, failed and refused work too. What still cannot go stays marked. */
+  async sendAll(): Promise<void> {
+    this.uploads.forgetBackoff()
+    this.lastTried.clear()
+    await this.send()
+  }
+
+  /** Sends what is due and fetches the photos to keep. A failure shows in `state` only. */
+  async inBackground(): Promise<void> {
+    try {
+      await this.send()
+      await this.download()
+    } catch (error) {
+      this.state.setState({ problem: problemOf(error) })
+    }
+  }
+
+  /** Nothing more is started. */
+  stop(): void {
+    this.stopper.abort()
+  }
+
+  private async send(): Promise<void> {
+    await this.records()
+    // The second round tells the server which record each uploaded file belongs to.
+    if ((await this.upload()) > 0) await this.records()
+  }
+
+  private async round(): Promise<void> {
+    if (this.stopper.signal.aborted) throw new ApiError("offline", OFFLINE_MESSAGE)
+    this.state.setState({ running: true })
+    try {
+      await this.syncProjects()
+      this.state.setState({ problem: null, lastSyncedAt: this.store.now().toISOString() })
+    } catch (error) {
+      this.state.setState({ problem: problemOf(error) })
+      throw error
+    } finally {
+      this.state.setState({ running: false })
+    }
+  }
+
+  private async syncProjects(): Promise<void> {
+    const { store, api } = this
+    const { account, projects, serverTime } = await this.readOverview()
+    const clockAheadMs = store.now().getTime() - Date.parse(serverTime)
+    const listings = new Map(projects.map((listing) => [listing.project.id, listing]))
+    const local = store.summaries().map(({ project }) => project)
+
+    const failures: unknown[] = []
+    for (const id of new Set([...local.map((project) => project.id), ...listings.keys()])) {
+      const listing = listings.get(id)
+      const circumstances = JSON.stringify([listing?.cursor, listing?.role, account])
+      const retryRefused = this.lastTried.get(id) !== circumstances
+      try {
+        await syncProject({ store, id }, { api, listing, retryRefused, clockAheadMs })
+        this.lastTried.set(id, circumstances)
+      } catch (error) {
+        // One project's fault must not hold up the others, but without a connection none can go.
+        if (problemOf(error).code === "offline") throw error
+        failures.push(error)
+      }
+      await store.release(id)
+    }
+    if (failures.length > 0) throw failures[0]
+
+    const usageHasChanged = local.some(({ id, version, deletedAt }) => {
+      const now = store.summary(id)?.project
+      return deletedAt ? !now : version === 0 && now?.version !== 0
+    })
+    if (usageHasChanged) await this.readOverview()
+  }
+
+  private async readOverview() {
+    const overview = await this.api.call(endpoints.getOverview, {})
+    const { account } = overview
+    const isSame = JSON.stringify(account) === JSON.stringify(this.state.getState().account)
+    if (!isSame) this.state.setState({ account })
+    return overview
+  }
+}
+
+function problemOf(error: unknown): Problem {
+  if (error instanceof ApiError) return error.problem
+  return { code: "internal", message: error instanceof Error ? error.message : String(error) }
+}
