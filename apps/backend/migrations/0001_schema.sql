@@ -5,7 +5,9 @@ create table users (
   email text not null check (email = lower(email)),
   display_name text check (length(display_name) <= 80),
   submission_emails boolean not null default true,
-  -- A user is Pro until this instant.
+  -- When she was last e-mailed about submissions.
+  digest_at timestamptz,
+  -- A user is Pro until this instant. Both columns follow her subscription that ends last.
   pro_renews_at timestamptz,
   pro_state text check (pro_state in ('renewing', 'cancelled', 'granted')),
   brand_name text check (length(brand_name) <= 80),
@@ -16,6 +18,17 @@ create table users (
   check ((pro_renews_at is null) = (pro_state is null))
 );
 create unique index on users (email) where deleted_at is null;
+
+-- A store's subscription, by the store's id, so that it serves one account; or a grant.
+create table subscriptions (
+  id text primary key,
+  user_id uuid not null references users on delete cascade,
+  receipt text,
+  ends_at timestamptz not null,
+  state text not null check (state in ('renewing', 'cancelled', 'granted')),
+  check ((state = 'granted') = (receipt is null))
+);
+create index on subscriptions (user_id);
 
 create table sign_in_codes (
   email text primary key,
@@ -160,11 +173,28 @@ create table contractor_links (
   expires_at timestamptz not null,
   revoked_at timestamptz,
   last_opened_at timestamptz,
+  -- The last try at e-mailing the contractor about returned work.
+  mail_tried_at timestamptz,
   created_by uuid references users on delete set null,
   created_at timestamptz not null,
   unique (project_id, id),
   foreign key (project_id, contractor_id) references contractors
 );
+
+-- Each sharing of a link has a token of its own, as a hash cannot be shared again.
+create table link_tokens (
+  token_hash text primary key,
+  link_id uuid not null references contractor_links on delete cascade
+);
+create index on link_tokens (link_id);
+
+-- The browsers that have opened a link, with its PIN if it has one.
+create table link_visitors (
+  cookie_hash text,
+  link_id uuid references contractor_links on delete cascade,
+  primary key (cookie_hash, link_id)
+);
+create index on link_visitors (link_id);
 
 create table link_items (
   project_id uuid not null,
@@ -192,6 +222,8 @@ create table submissions (
   decided_by uuid references users on delete set null,
   decided_at timestamptz,
   reason text check (length(reason) <= 500),
+  -- The link's sender has yet to hear that it is pending, or the contractor that it was returned.
+  mail_due boolean not null default true,
   version integer not null,
   primary key (project_id, id),
   foreign key (project_id, item_id) references items on delete cascade,
@@ -200,6 +232,8 @@ create table submissions (
   check ((decision = 'returned') = (reason is not null))
 );
 create index on submissions (project_id, version, id);
+create index on submissions (link_id, item_id);
+create index on submissions (link_id) where mail_due;
 create unique index one_pending_submission on submissions (item_id, project_id)
   where decision = 'pending';
 
@@ -212,6 +246,8 @@ create table media (
   -- Set on a contractor's upload.
   link_id uuid references contractor_links on delete set null,
   item_id uuid,
+  -- The browser's name for that upload, from when its files are whole until it is submitted.
+  upload_id uuid,
   -- Set on a logo: the user or company that it is for.
   brand_owner_id uuid,
   width integer not null,
@@ -247,7 +283,7 @@ create table photos (
   check (submission_id is null or kind = 'completion')
 );
 create index on photos (project_id, version, id);
-create index on photos (item_id);
+create index on photos (item_id, project_id);
 create index on photos (remote_key) where remote_key is not null;
 create index on photos (markup_key) where markup_key is not null;
 
@@ -283,6 +319,12 @@ create view plans as
   join users on users.id = memberships.user_id
   where role = 'admin'
   group by company_id;
+
+-- The items that each link shows. Whether the link has expired by now is the reader's to check.
+create view linked_items as
+  select link_id, items.* from link_items
+  join items on (items.project_id, items.id) = (link_items.project_id, item_id)
+  where live and deleted_at is null;
 
 create view record_versions as
   select project_id, version, id from contractors

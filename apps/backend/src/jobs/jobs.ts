@@ -1,6 +1,9 @@
+import { recheckSubscriptions } from "../billing/operations"
 import type { Context } from "../context"
+import { expireLinks } from "../links/end-links"
 import { sweepMedia } from "../media/operations"
 import { forgetOldRateLimits } from "../rate-limits"
+import { mailDigests, mailReturns } from "../review/mails"
 import { forgetExpiredSignIns } from "../sign-in/operations"
 
 interface Job {
@@ -11,7 +14,11 @@ interface Job {
 
 /** Those that are due run in this order. */
 export const JOBS: Job[] = [
+  { name: "expire-links", everyMinutes: 1, run: expireLinks },
+  { name: "mail-digests", everyMinutes: 1, run: mailDigests },
+  { name: "mail-returns", everyMinutes: 1, run: mailReturns },
   { name: "forget-expired-sign-ins", everyMinutes: 60, run: forgetExpiredSignIns },
   { name: "forget-old-rate-limits", everyMinutes: 60, run: forgetOldRateLimits },
+  { name: "recheck-subscriptions", everyMinutes: 60, run: recheckSubscriptions },
   { name: "sweep-media", everyMinutes: 6 * 60, run: sweepMedia },
 ]

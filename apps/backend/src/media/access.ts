@@ -3,27 +3,31 @@ import { findOwnerRole } from "../accounts/queries"
 import type { Context } from "../context"
 import type { Exchange } from "../http/body"
 import { requireAccess, requirePermission } from "../projects/access"
-import { authenticate } from "../sign-in/sessions"
+import { authenticate, sessionToken } from "../sign-in/sessions"
+import { canSeePhoto, visitorOf } from "../visits/visitor"
 import { type MediaOwner, userCanSee } from "./queries"
 
 export async function requireUploader(
   context: Context,
   exchange: Exchange,
-  target: UploadTarget,
+  target: Exclude<UploadTarget, { linkId: string }>,
 ): Promise<MediaOwner> {
   const { db, user } = await authenticate(context, exchange)
   if ("projectId" in target) {
     await requireAccess(db, target.projectId, user.id, "edit")
-  } else if ("brandOwnerId" in target) {
-    requirePermission(await findOwnerRole(db, target.brandOwnerId, user.id), "editBranding")
   } else {
-    throw new ApiError("forbidden", "Only the contractor uploads through a link.")
+    requirePermission(await findOwnerRole(db, target.brandOwnerId, user.id), "editBranding")
   }
   return target
 }
 
 /** A key is no permission. Someone else's photo looks like one that does not exist. */
 export async function requireViewer(context: Context, exchange: Exchange, key: string) {
+  // One browser may hold both a contractor's cookie and a portal session.
+  const visitor = visitorOf(context, exchange)
+  if (await canSeePhoto(visitor, key)) return
+  if (visitor.cookie && !sessionToken(exchange.request)) throw noSuchPhoto()
+
   const { db, user } = await authenticate(context, exchange)
   if (!(await userCanSee(db, key, user.id))) throw noSuchPhoto()
 }

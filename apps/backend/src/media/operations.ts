@@ -24,7 +24,7 @@ export async function storeImage(
 
 export function sweepMedia({ db, mediaDir, now }: Context): Promise<void> {
   return db.transaction(async (sql) => {
-    for (const key of await deleteUnnamedMedia(sql, subDays(now(), UNNAMED_DAYS))) {
+    for (const key of await deleteUnnamedMedia(sql, subDays(now(), UNNAMED_DAYS), now())) {
       await removeFiles(mediaDir, key)
     }
   })

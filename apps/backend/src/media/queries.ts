@@ -44,17 +44,24 @@ export async function userCanSee(sql: Sql, key: string, userId: string): Promise
   return found.length > 0
 }
 
-/** Images that no record names, if they are old or their owner is gone. */
-export async function deleteUnnamedMedia(sql: Sql, uploadedBefore: Date) {
+/**
+ * Images that no record names, if they are old or their owner is gone. A contractor's upload is
+ * kept for as long as he can still submit it.
+ */
+export async function deleteUnnamedMedia(sql: Sql, uploadedBefore: Date, now: Date) {
   const rows = await sql.query<{ key: string }>(
     `delete from media
      where not exists (select from named_media where named_media.key = media.key)
+       and not exists (
+         select from contractor_links
+         where id = media.link_id and upload_id is not null and revoked_at is null and expires_at > $2
+       )
        and (
          created_at < $1
          or project_id is null and not exists (select from plans where owner_id = brand_owner_id)
        )
      returning key`,
-    [uploadedBefore],
+    [uploadedBefore, now],
   )
   return rows.map((row) => row.key)
 }

@@ -9,6 +9,7 @@ import {
 import { findOwnerRole } from "../accounts/queries"
 import type { Caller } from "../context"
 import { parseInput } from "../http/parse-input"
+import { revokeLinks } from "../links/end-links"
 import { lockOwner } from "../plans/queries"
 import { requireOwnerRoom } from "../plans/require-room"
 import { requirePermission } from "../projects/access"
@@ -59,5 +60,6 @@ export async function applyProjectChange(
     return project
   }
   await queries.updateProject(sql, merged, write.version)
+  if (merged.record.deletedAt) await revokeLinks(write)
   return merged.record
 }

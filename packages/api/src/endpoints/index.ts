@@ -1,4 +1,7 @@
+export * from "./account"
+export * from "./companies"
 export * from "./links"
 export * from "./review"
 export * from "./sign-in"
 export * from "./sync"
+export * from "./visits"

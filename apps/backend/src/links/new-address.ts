@@ -1,0 +1,11 @@
+import { linkPath } from "@fixvouch/api"
+import type { Sql } from "../database/database"
+import { hashToken, newToken } from "../secrets"
+import { insertToken } from "./queries"
+
+/** One more address for a link. Only its token's hash is kept, so it can be said only once. */
+export async function newAddress(sql: Sql, publicUrl: string, linkId: string): Promise<string> {
+  const token = newToken()
+  await insertToken(sql, linkId, hashToken(token))
+  return publicUrl + linkPath(token)
+}

@@ -1,0 +1,56 @@
+// What a contractor's browser is told.
+import { PRIORITIES, STATUSES } from "@fixvouch/domain"
+import { z } from "zod"
+
+const visitPhotoSchema = z.object({
+  /** The marked copy where there is one. Null while the file is still on a phone. */
+  key: z.string().nullable(),
+  /** The photo without its marks, if it has any. */
+  originalKey: z.string().nullable(),
+})
+export type VisitPhoto = z.infer<typeof visitPhotoSchema>
+
+/** A submission made through this link, and what became of it. */
+const roundSchema = z.object({
+  id: z.string(),
+  submittedAt: z.string(),
+  note: z.string().nullable(),
+  photoKeys: z.array(z.string()),
+  /** Why it was returned. */
+  reason: z.string().nullable(),
+})
+export type Round = z.infer<typeof roundSchema>
+
+export const visitItemSchema = z.object({
+  id: z.string(),
+  number: z.number(),
+  reference: z.string().nullable(),
+  description: z.string(),
+  location: z.string(),
+  priority: z.enum(PRIORITIES),
+  dueDate: z.string().nullable(),
+  notes: z.string().nullable(),
+  status: z.enum(STATUSES),
+  returnReason: z.string().nullable(),
+  photos: z.array(visitPhotoSchema),
+  /** Oldest first. */
+  rounds: z.array(roundSchema),
+  /** Completion photos that are uploaded and not submitted yet. */
+  uploads: z.array(z.object({ id: z.string(), key: z.string() })),
+})
+export type VisitItem = z.infer<typeof visitItemSchema>
+
+export const visitSchema = z.object({
+  linkId: z.string(),
+  projectName: z.string(),
+  siteDescription: z.string().nullable(),
+  senderName: z.string(),
+  companyName: z.string().nullable(),
+  contractorName: z.string(),
+  expiresAt: z.string(),
+  counts: z.record(z.enum(STATUSES), z.number()),
+  /** The top of the list, so that a long one shows as soon as a short one. */
+  items: z.array(visitItemSchema),
+  more: z.boolean(),
+})
+export type Visit = z.infer<typeof visitSchema>
