@@ -1,6 +1,8 @@
 import axios from "axios"
 import * as SecureStore from "expo-secure-store"
+import { billingWithoutStore } from "./billing"
 import { phoneAccountStorage } from "./phone-account-storage"
+import { PhoneDayPicker } from "./phone-day-picker"
 import { phoneFiles } from "./phone-files"
 import type { Services } from "./services"
 
@@ -16,6 +18,8 @@ export function phoneServices(): Services {
       save: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
       clear: () => SecureStore.deleteItemAsync(TOKEN_KEY),
     },
+    billing: billingWithoutStore,
+    DayPicker: PhoneDayPicker,
     now: () => new Date(),
   }
 }

@@ -1,6 +1,14 @@
 import type { AxiosInstance } from "axios"
+import type { ComponentType } from "react"
 import type { RecordStorage } from "../store/record-storage"
+import type { Billing } from "./billing"
 import type { Files } from "./files"
+
+/** Days are `YYYY-MM-DD`. */
+export interface DayPickerProps {
+  initialDay: string
+  onPick: (day: string) => void
+}
 
 /** What the app needs from its surroundings. The entry point hands it in. */
 export interface Services {
@@ -17,5 +25,7 @@ export interface Services {
     save(token: string): Promise<void>
     clear(): Promise<void>
   }
+  billing: Billing
+  DayPicker: ComponentType<DayPickerProps>
   now: () => Date
 }

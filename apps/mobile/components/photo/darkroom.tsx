@@ -1,0 +1,15 @@
+import { useIsFocused } from "@react-navigation/native"
+import { StatusBar } from "expo-status-bar"
+import type { PropsWithChildren } from "react"
+import { ScopedTheme } from "uniwind"
+
+/** A screen that is given over to a photo is dark in either theme. */
+export function Darkroom({ children }: PropsWithChildren) {
+  const focused = useIsFocused()
+  return (
+    <ScopedTheme theme="dark">
+      {focused && <StatusBar style="light" />}
+      {children}
+    </ScopedTheme>
+  )
+}

@@ -1,0 +1,63 @@
+import type { PhotoSize } from "@fixvouch/domain"
+import { Image } from "expo-image"
+import { CloudOff, ImageIcon } from "lucide-react-native"
+import { useState } from "react"
+import { StyleSheet, View } from "react-native"
+import { Icon, Text } from "@/components/ui"
+import { useImageSource } from "@/hooks/use-image-source"
+import { cn } from "@/lib/cn"
+import { type DevicePicture, imageOf } from "@/store/photo-folder"
+
+export interface PhotoProps {
+  projectId: string
+  picture: DevicePicture
+  /** `thumb` serves up to about 120 px, and `print` the width of a screen. */
+  size?: PhotoSize
+  /** Without its marks. */
+  original?: boolean
+  /** `contain` shows all of it, so that no mark near an edge is cut off. */
+  fit?: "cover" | "contain"
+  /** Gives it its size. */
+  className: string
+}
+
+export function Photo({
+  projectId,
+  picture,
+  size = "thumb",
+  original,
+  fit = "cover",
+  className,
+}: PhotoProps) {
+  const { source, standIn } = useImageSource(imageOf(projectId, picture, original), size)
+  // An address rather than a flag, as a recycled list row keeps its state.
+  const [failedUri, setFailedUri] = useState<string>()
+  const shown = source?.uri === failedUri ? standIn : source
+
+  return (
+    <View
+      className={cn("items-center justify-center overflow-hidden rounded-lg bg-muted", className)}
+    >
+      <Icon as={shown ? ImageIcon : CloudOff} className="text-muted-foreground" />
+      {!shown && size !== "thumb" && (
+        <Text variant="caption" className="px-3 pt-2 text-center">
+          {source ? "Connect to see this photo" : "This photo hasn't reached this phone"}
+        </Text>
+      )}
+      {shown && (
+        <Image
+          testID="photo"
+          source={shown}
+          placeholder={standIn}
+          contentFit={fit}
+          placeholderContentFit={fit}
+          // The full size is for zooming, which needs more pixels than the view has.
+          allowDownscaling={size !== "full"}
+          recyclingKey={picture.id}
+          onError={() => setFailedUri(source?.uri)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  )
+}
