@@ -1,7 +1,7 @@
-// The demo's site photos. Each scene is one drawing, whose `defect` parts show before the work and
-// whose `repair` parts show after it.
+// The demo's site photos: a before and an after for each scene.
+import { readFile } from "node:fs/promises"
 import { join } from "node:path"
-import { type Photo, PHOTO_FORMATS, type Point } from "@fixvouch/domain"
+import { type Photo, type Point } from "@fixvouch/domain"
 import sharp from "sharp"
 
 /** Two opposite corners of the box around each scene's defect, as a circle mark takes them. */
@@ -20,15 +20,13 @@ export const DEFECTS = {
 
 export type Scene = keyof typeof DEFECTS
 
-const drawing = (name: string) => join(import.meta.dirname, "scenes", `${name}.svg`)
+export function photoFile(scene: string, kind: Photo["kind"]): string {
+  return join(import.meta.dirname, "photos", `${scene}.${kind}.jpg`)
+}
 
 /** A JPEG of 1200 by 900 pixels. */
-export function drawPhoto(scene: Scene, kind: Photo["kind"]): Promise<Buffer> {
-  const hidden = kind === "before" ? "repair" : "defect"
-  return sharp(drawing(scene), { svg: { stylesheet: `.${hidden} { display: none }` } })
-    .composite([{ input: drawing("lens") }])
-    .jpeg({ quality: PHOTO_FORMATS.full.quality * 100 })
-    .toBuffer()
+export function readPhoto(scene: Scene, kind: Photo["kind"]): Promise<Buffer> {
+  return readFile(photoFile(scene, kind))
 }
 
 /** The photo with a red ring around the scene's defect. */

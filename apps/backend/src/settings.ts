@@ -27,7 +27,7 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>
 
 /** Throws an error that names every setting that is missing or wrong. */
-export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+export function readSettings(environment: Record<string, string | undefined>): Settings {
   const settings = settingsSchema.safeParse(environment)
   if (settings.success) return settings.data
 

@@ -34,7 +34,10 @@ export function editProject({ store, id }: ProjectRef, values: ProjectValues): P
 
 /** The user's own unsent work in it goes too. An account's leaves once the server has heard. */
 export async function deleteProject({ store, id }: ProjectRef): Promise<void> {
-  if (!store.synced) return void (await store.removeProject(id))
+  if (!store.synced) {
+    await store.removeProject(id)
+    return
+  }
 
   await store.update(id, (rows) => {
     const { put, remove } = withoutUnsent(rows.all().filter((row) => row.type !== "project"))

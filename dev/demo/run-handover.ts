@@ -1,0 +1,41 @@
+import { endpoints } from "@fixvouch/api"
+import { groupBy } from "@fixvouch/domain"
+import { openLink, sendLink } from "../../apps/backend/tests/support/contractor"
+import type { TestUser } from "../../apps/backend/tests/support/users"
+import { FAULTS } from "./handover"
+import { readPhoto } from "./photos"
+import type { RecordedItem } from "./record-walk"
+
+/** Takes each item to its status the way that users do: by link, submission and decision. */
+export async function runHandover(
+  { sender, reviewer }: { sender: TestUser; reviewer: TestUser },
+  items: RecordedItem[],
+  passDays: (days: number) => void,
+): Promise<void> {
+  const toSend = items.filter((item) => item.status !== "open")
+  const links = []
+  for (const [contractorId, his] of groupBy(toSend, (item) => item.contractorId)) {
+    const ids = { projectId: his[0]?.projectId ?? "", itemIds: his.map((item) => item.id) }
+    links.push({ his, shared: await sendLink(sender, { ...ids, contractorId, days: 30 }) })
+  }
+
+  const submitted = []
+  for (const { his, shared } of links) {
+    passDays(1.9)
+    const browser = await openLink(shared)
+    for (const item of his.filter(({ status }) => status !== "sent")) {
+      const photoKeys = item.withoutPhoto
+        ? []
+        : [await browser.upload(item.id, await readPhoto(item.scene, "completion"))]
+      const note = FAULTS[item.scene].mended
+      submitted.push({ ...item, submissionId: await browser.submit(item.id, { note, photoKeys }) })
+    }
+  }
+
+  passDays(0.6)
+  for (const { projectId, submissionId, status, returnedFor: reason = "" } of submitted) {
+    if (status !== "accepted" && status !== "returned") continue
+    const decision = { projectId, submissionId, decision: status, reason }
+    await reviewer.api.call(endpoints.decideSubmission, decision)
+  }
+}
