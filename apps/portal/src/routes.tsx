@@ -1,11 +1,24 @@
 import { createBrowserRouter } from "react-router"
 import { Frame } from "./components/frame/frame"
 import { ProjectFrame } from "./components/frame/project-frame"
+import { ContractorsPage } from "./pages/contractors-page"
 import { CrashPage } from "./pages/crash-page"
+import { LinksPage } from "./pages/links-page"
 import { NotFoundPage } from "./pages/not-found-page"
+import { OverviewPage } from "./pages/overview-page"
 import { ProjectsPage } from "./pages/projects-page"
+import { RegisterPage } from "./pages/register-page"
+import { ReportPage } from "./pages/report-page"
+import { ReviewPage } from "./pages/review-page"
 
-const PROJECT_PAGES = [{ path: "*", Component: NotFoundPage }]
+const PROJECT_PAGES = [
+  { index: true, Component: OverviewPage },
+  { path: "register", Component: RegisterPage },
+  { path: "review", Component: ReviewPage },
+  { path: "links", Component: LinksPage },
+  { path: "contractors", Component: ContractorsPage },
+  { path: "report", Component: ReportPage },
+]
 
 export const router = createBrowserRouter(
   [

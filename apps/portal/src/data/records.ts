@@ -39,3 +39,8 @@ export async function refreshProject(projectId: string): Promise<void> {
     refreshSession(),
   ])
 }
+
+/** Also when the call is refused, as that often means that someone else has changed the project. */
+export function thenRefresh<T>(projectId: string, call: Promise<T>): Promise<T> {
+  return call.finally(() => refreshProject(projectId))
+}

@@ -31,8 +31,8 @@ export function notify(message: string, undo?: () => void): void {
 }
 
 /** It stays until it is dismissed, so that no failed save goes unseen. */
-export function notifyError(error: unknown, subject?: string): void {
-  show({ message: subject ? `${subject}: ${messageOf(error)}` : messageOf(error), failed: true })
+export function notifyError(error: unknown): void {
+  show({ message: messageOf(error), failed: true })
 }
 
 export function dismissNotice(id: number): void {

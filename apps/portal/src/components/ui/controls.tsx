@@ -102,6 +102,8 @@ export function SearchField({ label, value, onChange, className, ref }: SearchFi
           onChange(target.value)
         }}
         onBlur={() => setTyped(undefined)}
+        // In a form, Enter would submit it.
+        onKeyDown={(event) => event.key === "Enter" && event.preventDefault()}
         className="border-transparent bg-muted pl-9"
       />
     </div>

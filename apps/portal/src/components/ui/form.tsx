@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from "react"
+import type { ComponentProps, ReactNode, SubmitEvent } from "react"
 import {
   type FieldValues,
   FormProvider,
@@ -31,17 +31,21 @@ export function Form<Values extends FieldValues, Parsed>({
       form.setError("root", { message: messageOf(error) }),
     ),
   )
+
+  function checkAndSubmit(event: SubmitEvent<HTMLFormElement>) {
+    event.preventDefault()
+    // React would hand it on to a form that has opened this one in a dialog.
+    event.stopPropagation()
+    // A half-typed date reads as an empty one, which only the browser can tell apart.
+    const inputs = [...event.currentTarget.querySelectorAll("input")]
+    const unfinished = inputs.find((input) => input.validity.badInput)
+    if (unfinished) unfinished.reportValidity()
+    else void submit()
+  }
+
   return (
     <FormProvider {...form}>
-      <form
-        noValidate
-        className={className}
-        onSubmit={(event) => {
-          // React would hand it on to a form that has opened this one in a dialog.
-          event.stopPropagation()
-          void submit(event)
-        }}
-      >
+      <form noValidate className={className} onSubmit={checkAndSubmit}>
         {children}
       </form>
     </FormProvider>

@@ -1,0 +1,110 @@
+import { type ItemFilter, NO_CONTRACTOR, placesOf } from "@fixvouch/domain"
+import { REPORT_CHOICES } from "@fixvouch/report"
+import { useRef } from "react"
+import { Button, MenuItem, SearchField } from "@/components/ui"
+import { useProject } from "@/hooks/use-project"
+import { useShortcut } from "@/hooks/use-shortcut"
+import { contractorChoices, PRIORITY_CHOICES, STATUS_CHOICES } from "@/lib/choices"
+import { isFiltered, type RegisterView } from "@/lib/register-view"
+import { Chip, ChipMenu, MultiChip } from "./filter-chips"
+
+interface FilterBarProps {
+  view: RegisterView
+  onChangeView: (change: Partial<RegisterView>) => void
+}
+
+export function FilterBar({ view: { filter, grouping }, onChangeView }: FilterBarProps) {
+  const { contractors } = useProject().records
+  const { overdue = false, deleted = false } = filter
+  const change = (part: ItemFilter) => onChangeView({ filter: { ...filter, ...part } })
+  const search = useRef<HTMLInputElement>(null)
+  useShortcut("/", () => search.current?.focus())
+
+  return (
+    <div
+      role="search"
+      className="flex min-h-14 shrink-0 flex-wrap items-center gap-2 border-b px-4 py-2 lg:px-6"
+    >
+      <SearchField
+        ref={search}
+        label="Search items"
+        value={filter.search ?? ""}
+        onChange={(text) => change({ search: text })}
+        className="w-full @4xl:w-56"
+      />
+      <MultiChip
+        label="Status"
+        choices={STATUS_CHOICES}
+        chosen={filter.statuses}
+        onChange={(statuses) => change({ statuses })}
+      />
+      <MultiChip
+        label="Priority"
+        choices={PRIORITY_CHOICES}
+        chosen={filter.priorities}
+        onChange={(priorities) => change({ priorities })}
+      />
+      <MultiChip
+        label="Contractor"
+        choices={[
+          ...contractorChoices(contractors, filter.contractorIds),
+          { value: null, label: NO_CONTRACTOR },
+        ]}
+        chosen={filter.contractorIds}
+        onChange={(contractorIds) => change({ contractorIds })}
+      />
+      <ChipMenu label="Location" summary={filter.place}>
+        <PlaceChoices chosen={filter.place} onChoose={(place) => change({ place })} />
+      </ChipMenu>
+      <Chip active={overdue} aria-pressed={overdue} onClick={() => change({ overdue: !overdue })}>
+        Overdue
+      </Chip>
+      <Chip active={deleted} aria-pressed={deleted} onClick={() => change({ deleted: !deleted })}>
+        Deleted
+      </Chip>
+      {isFiltered(filter) && (
+        <Button
+          variant="ghost"
+          className="h-8 rounded-full text-[13px] text-muted-foreground"
+          onClick={() => onChangeView({ filter: {} })}
+        >
+          Clear
+        </Button>
+      )}
+      <div className="ml-auto">
+        <ChipMenu label="Group" summary={grouping === "none" ? undefined : `by ${grouping}`}>
+          {REPORT_CHOICES.grouping.map(({ value, label }) => (
+            <MenuItem
+              key={value}
+              chosen={value === grouping}
+              onSelect={() => onChangeView({ grouping: value })}
+            >
+              {label}
+            </MenuItem>
+          ))}
+        </ChipMenu>
+      </div>
+    </div>
+  )
+}
+
+interface PlaceChoicesProps {
+  chosen: string | undefined
+  onChoose: (place: string | undefined) => void
+}
+
+function PlaceChoices({ chosen, onChoose }: PlaceChoicesProps) {
+  const places = placesOf(useProject().records.items.map(({ location }) => location))
+  return (
+    <>
+      <MenuItem chosen={!chosen} onSelect={() => onChoose(undefined)}>
+        All locations
+      </MenuItem>
+      {places.map(({ path, name, depth }) => (
+        <MenuItem key={path} chosen={path === chosen} onSelect={() => onChoose(path)}>
+          <span style={{ paddingLeft: `${depth}rem` }}>{name}</span>
+        </MenuItem>
+      ))}
+    </>
+  )
+}

@@ -1,0 +1,66 @@
+import { ChevronDown } from "lucide-react"
+import type { ComponentProps, ReactNode } from "react"
+import { CheckboxRow, type Choice, Menu } from "@/components/ui"
+import { toggled } from "@/lib/choices"
+import { cn } from "@/lib/cn"
+
+export function Chip({ active, ...props }: { active: boolean } & ComponentProps<"button">) {
+  return (
+    <button
+      type="button"
+      className={cn(
+        "flex h-8 max-w-56 shrink-0 items-center gap-1 rounded-full border px-3 text-[13px] font-medium pointer-coarse:h-11",
+        active ? "border-primary bg-primary text-primary-foreground" : "hover:bg-muted",
+      )}
+      {...props}
+    />
+  )
+}
+
+interface ChipMenuProps {
+  label: string
+  /** What is chosen, if anything is. */
+  summary: string | undefined
+  children: ReactNode
+}
+
+export function ChipMenu({ label, summary, children }: ChipMenuProps) {
+  return (
+    <Menu
+      trigger={(props) => (
+        <Chip active={Boolean(summary)} {...props}>
+          <span className="truncate">{summary ? `${label}: ${summary}` : label}</span>
+          <ChevronDown className="-mr-1 size-3.5 opacity-70" />
+        </Chip>
+      )}
+    >
+      {children}
+    </Menu>
+  )
+}
+
+interface MultiChipProps<Value> {
+  label: string
+  choices: Choice<Value>[]
+  chosen?: Value[]
+  onChange: (chosen: Value[]) => void
+}
+
+export function MultiChip<Value>({ label, choices, chosen = [], onChange }: MultiChipProps<Value>) {
+  const only = chosen.length === 1 ? choices.find(({ value }) => value === chosen[0]) : undefined
+  const count = chosen.length > 0 ? String(chosen.length) : undefined
+  return (
+    <ChipMenu label={label} summary={only?.label ?? count}>
+      {choices.map(({ value, label: name }) => (
+        <CheckboxRow
+          key={String(value)}
+          checked={chosen.includes(value)}
+          onChange={() => onChange(toggled(chosen, value))}
+          className="rounded-md px-2.5 hover:bg-muted"
+        >
+          <span className="truncate">{name}</span>
+        </CheckboxRow>
+      ))}
+    </ChipMenu>
+  )
+}

@@ -1,0 +1,44 @@
+import { hasCode } from "@fixvouch/api"
+import { type Item, itemsWithStuckPhotos } from "@fixvouch/domain"
+import { useConfirm } from "@/components/ui"
+import { useProject } from "./use-project"
+
+const NAMED_ITEMS = 10
+
+/**
+ * Asks what has to be asked before items go on a link: about photos that are stuck, and about
+ * taking items from another contractor or link. It gives undefined if the user backs out.
+ */
+export function useSending() {
+  const { items, photos } = useProject().records
+  const confirm = useConfirm()
+
+  return async <T>(itemIds: string[], send: (confirmed: boolean) => Promise<T>) => {
+    const ids = new Set(itemIds)
+    const stuck = itemsWithStuckPhotos(
+      items.filter(({ id }) => ids.has(id)),
+      photos,
+    )
+    if (stuck.length > 0 && !(await confirm(stuckPhotosQuestion(stuck)))) return undefined
+
+    return send(false).catch(async (error: unknown) => {
+      if (!hasCode(error, "confirmation_needed")) throw error
+      const question = {
+        title: "Move these items?",
+        message: error.message,
+        confirmLabel: "Move and send",
+      }
+      return (await confirm(question)) ? send(true) : undefined
+    })
+  }
+}
+
+function stuckPhotosQuestion(items: Item[]) {
+  const numbers = items.slice(0, NAMED_ITEMS).map(({ number }) => `#${number}`)
+  if (items.length > NAMED_ITEMS) numbers.push(`${items.length - NAMED_ITEMS} more`)
+  return {
+    title: "Some photos are not uploaded yet",
+    message: `Photos of ${new Intl.ListFormat("en-GB").format(numbers)} are still on the phone that took them. The contractor sees a placeholder until they arrive.`,
+    confirmLabel: "Send anyway",
+  }
+}

@@ -1,0 +1,55 @@
+import { can, compareNaturally } from "@fixvouch/domain"
+import { HardHat, Plus } from "lucide-react"
+import { useState } from "react"
+import { ContractorDialog } from "@/components/contractors/contractor-dialog"
+import { ContractorRow } from "@/components/contractors/contractor-row"
+import { Button, EmptyState, Page, PageBody, Table } from "@/components/ui"
+import { useProject } from "@/hooks/use-project"
+
+export function ContractorsPage() {
+  const { records, role } = useProject()
+  const [adding, setAdding] = useState(false)
+  const contractors = records.contractors
+    .filter(({ deletedAt }) => !deletedAt)
+    .sort((a, b) => compareNaturally(a.name, b.name))
+  const add = can(role, "edit") && (
+    <Button variant="primary" icon={Plus} onClick={() => setAdding(true)}>
+      New contractor
+    </Button>
+  )
+
+  return (
+    <Page title="Contractors" actions={contractors.length > 0 && add}>
+      {contractors.length === 0 ? (
+        <EmptyState
+          icon={HardHat}
+          title="No contractors yet"
+          message="The trades that work on this site are listed here. They need no account."
+        >
+          {add}
+        </EmptyState>
+      ) : (
+        <PageBody>
+          <Table label="Contractors">
+            <thead>
+              <tr>
+                <th>Name</th>
+                <th>Progress</th>
+                <th>Overdue</th>
+                <th>
+                  <span className="sr-only">Actions</span>
+                </th>
+              </tr>
+            </thead>
+            <tbody>
+              {contractors.map((contractor) => (
+                <ContractorRow key={contractor.id} contractor={contractor} />
+              ))}
+            </tbody>
+          </Table>
+        </PageBody>
+      )}
+      {adding && <ContractorDialog onClose={() => setAdding(false)} />}
+    </Page>
+  )
+}

@@ -1,0 +1,38 @@
+import { portalPath } from "@fixvouch/api"
+import { expect, type Page } from "@playwright/test"
+import { SESSION_COOKIE } from "../../../apps/backend/src/sign-in/sessions"
+import { signIn, type TestUser } from "../../../apps/backend/tests/support/users"
+import { test as base } from "./test"
+
+interface PortalFixtures {
+  /** A new user on the free plan, whose session the page has. */
+  manager: TestUser
+}
+
+/** A test of the portal fails on a Content Security Policy violation or an uncaught error. */
+export const test = base.extend<PortalFixtures>({
+  page: async ({ page }, provide) => {
+    const faults = await watchFaults(page)
+    await provide(page)
+    expect(faults).toEqual([])
+  },
+  manager: async ({ server, context }, provide) => {
+    const manager = await signIn(server)
+    await context.addCookies([{ name: SESSION_COOKIE, value: manager.token, url: server.url }])
+    await provide(manager)
+  },
+})
+
+async function watchFaults(page: Page): Promise<string[]> {
+  const faults: string[] = []
+  page.on("pageerror", (error) => faults.push(error.message))
+  await page.addInitScript(`
+    addEventListener("securitypolicyviolation", (event) => {
+      throw new Error("CSP: " + event.violatedDirective + " blocked " + event.blockedURI)
+    })`)
+  return faults
+}
+
+export function projectUrl(projectId: string, page: string): string {
+  return `${portalPath(projectId)}/${page}`
+}
