@@ -38,5 +38,16 @@ export function placesOf(locations: Iterable<string>): Place[] {
       if (!places.has(key)) places.set(key, { path, name, depth })
     })
   }
-  return [...places.values()].sort((a, b) => compareNaturally(a.path, b.path))
+  return [...places]
+    .map(([key, place]) => ({ names: key.split(DIVIDER), place }))
+    .sort((a, b) => comparePaths(a.names, b.names))
+    .map(({ place }) => place)
+}
+
+/** Place by place, so that "Level 2 (east)" does not come between "Level 2" and its rooms. */
+function comparePaths(a: string[], b: string[]): number {
+  const depth = a.findIndex((name, index) => name !== b[index])
+  if (depth === -1) return a.length - b.length
+  const [first = "", second = ""] = [a[depth], b[depth]]
+  return compareNaturally(first, second) || (first < second ? -1 : 1)
 }

@@ -9,12 +9,17 @@ export function cleanText(text: string): string {
 // Unicode does not split these into a letter and an accent.
 const PLAIN_LETTERS: Record<string, string> = { ł: "l", đ: "d", ø: "o", ı: "i", ß: "ss", ς: "σ" }
 
-/** Text without case or accents, for searching and for telling whether two names are one. */
+/**
+ * Text without case, accents or the curly quotes that an iPhone types, for searching and for
+ * telling whether two names are one.
+ */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")
     .replace(/[\u0300-\u036F]|[łđøıßς]/g, (letter) => PLAIN_LETTERS[letter] ?? "")
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
 }
 
 /** Sorts "Flat 2" before "Flat 10". */
