@@ -1,8 +1,8 @@
 import { OFFLINE_MESSAGE, type PhotoSize } from "@fixvouch/domain"
 import type { AxiosInstance, AxiosRequestConfig } from "axios"
-import { gzipSync, strToU8 } from "fflate"
+import { gzipSync, strFromU8, strToU8 } from "fflate"
 import type { z } from "zod"
-import type { Endpoint } from "./endpoint"
+import { bytesSchema, type Endpoint } from "./endpoint"
 import { ApiError, errorBodySchema } from "./errors"
 import { jpegSchema, type UploadTarget, uploadSchema } from "./media"
 import { mediaPath } from "./paths"
@@ -10,6 +10,8 @@ import { mediaPath } from "./paths"
 // Neither axios nor Android sets a time limit, and a connection that hangs must count as offline.
 const CALL_TIMEOUT_MS = 30_000
 const TRANSFER_TIMEOUT_MS = 180_000
+
+const DOWNLOAD = { responseType: "arraybuffer", timeout: TRANSFER_TIMEOUT_MS } as const
 
 interface ApiOptions {
   /** Its `baseURL` is the server's address. */
@@ -37,9 +39,6 @@ export function createApi({ http, token }: ApiOptions) {
       .catch(() => {
         throw offline()
       })
-    if (response.status === 404 && request.responseType === "arraybuffer") {
-      throw new ApiError("not_found", "The server does not have this file.")
-    }
     if (response.status >= 300) throw errorFrom(response.data)
 
     // A Wi-Fi login page answers 200 too. Only the expected shape shows that the server spoke.
@@ -59,9 +58,29 @@ export function createApi({ http, token }: ApiOptions) {
       return send(requestFor(endpoint, input), endpoint.output)
     },
 
+    /** The file is the body, so the rest of the input travels in the query, as JSON. */
+    sendFile<Input extends z.ZodType<unknown, object>, Output extends z.ZodType>(
+      endpoint: Endpoint<Input, Output>,
+      input: z.input<Input>,
+      file: Uint8Array,
+      transfer?: Transfer,
+    ) {
+      const { data, ...request } = requestFor(endpoint, input)
+      const params = { input: JSON.stringify(data) }
+      const body = binaryBody(file, "application/octet-stream")
+      return send({ ...request, params, ...body, ...transfer }, endpoint.output)
+    },
+
+    fetchFile<Input extends z.ZodType<unknown, object>, Output extends z.ZodType>(
+      endpoint: Endpoint<Input, Output>,
+      input: z.input<Input>,
+    ) {
+      return send({ ...requestFor(endpoint, input), ...DOWNLOAD }, endpoint.output)
+    },
+
     downloadImage(remoteKey: string, size: PhotoSize): Promise<Uint8Array> {
       const url = mediaPath(remoteKey, size)
-      return send({ url, responseType: "arraybuffer", timeout: TRANSFER_TIMEOUT_MS }, jpegSchema)
+      return send({ url, ...DOWNLOAD }, jpegSchema)
     },
 
     uploadImage(target: UploadTarget, bytes: Uint8Array, transfer?: Transfer) {
@@ -93,10 +112,20 @@ function binaryBody(bytes: Uint8Array, type: string): AxiosRequestConfig {
 }
 
 function errorFrom(body: unknown): ApiError {
-  const parsed = errorBodySchema.safeParse(body)
+  const parsed = errorBodySchema.safeParse(asJson(body))
   if (!parsed.success) return offline()
   const { code, message, ...details } = parsed.data.error
   return new ApiError(code, message, details)
+}
+
+/** The refusal of a download arrives as bytes, as the file would have. */
+function asJson(body: unknown): unknown {
+  const bytes = bytesSchema.safeParse(body).data
+  try {
+    return bytes ? JSON.parse(strFromU8(bytes)) : body
+  } catch {
+    return undefined
+  }
 }
 
 function offline(): ApiError {

@@ -1,3 +1,4 @@
+import { strFromU8 } from "fflate"
 import { z } from "zod"
 
 /**
@@ -28,3 +29,15 @@ export function endpoint<Input extends z.ZodType, Output extends z.ZodType>(
 export const id = z.guid().toLowerCase()
 export const noInput = z.object({})
 export const done = z.object({ ok: z.literal(true) })
+
+/** A body that was asked for as bytes. Node's adapter gives a view, and the others a buffer. */
+export const bytesSchema = z
+  .custom<ArrayBuffer | Uint8Array>(
+    (body) => z.object({ byteLength: z.number() }).safeParse(body).success,
+  )
+  .transform((body) => new Uint8Array(body))
+
+/** A file that is known by its first bytes, so that a Wi-Fi login page is never saved as one. */
+export function fileStarting(signature: RegExp) {
+  return bytesSchema.refine((file) => signature.test(strFromU8(file.subarray(0, 8), true)))
+}

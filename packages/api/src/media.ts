@@ -1,6 +1,6 @@
 // Images travel as raw bytes, so their two routes are not JSON endpoints.
 import { z } from "zod"
-import { id } from "./endpoint"
+import { fileStarting, id } from "./endpoint"
 
 /** The query of `POST /api/media`: what the file is for. A record can name only such a file. */
 export const uploadTargetSchema = z.union(
@@ -22,7 +22,4 @@ export const uploadSchema = z.object({
 })
 export type Upload = z.infer<typeof uploadSchema>
 
-export const jpegSchema = z
-  .custom<ArrayBuffer>()
-  .transform((body) => new Uint8Array(body))
-  .refine((bytes) => bytes[0] === 0xff && bytes[1] === 0xd8)
+export const jpegSchema = fileStarting(/^\xFF\xD8/)

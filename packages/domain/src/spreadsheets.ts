@@ -1,5 +1,6 @@
 // What the importer and the user say to each other about a spreadsheet.
 import { z } from "zod"
+import { PRIORITIES } from "./vocabulary"
 
 export const MAX_IMPORT_ROWS = 20_000
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024
@@ -52,6 +53,20 @@ export const importChoicesSchema = z.object({
   repeatLocations: z.boolean().optional(),
 })
 export type ImportChoices = z.infer<typeof importChoicesSchema>
+
+/** A row as it would come in. */
+export const sheetItemSchema = z.object({
+  row: z.number(),
+  reference: z.string().nullable(),
+  description: z.string(),
+  location: z.string(),
+  contractor: z.string().nullable(),
+  priority: z.enum(PRIORITIES),
+  dueDate: z.string().nullable(),
+  status: z.enum(["open", "accepted"]),
+  notes: z.string().nullable(),
+})
+export type SheetItem = z.infer<typeof sheetItemSchema>
 
 const rowProblemSchema = z.object({ row: z.number(), message: z.string(), leftOut: z.boolean() })
 export type RowProblem = z.infer<typeof rowProblemSchema>

@@ -1,5 +1,4 @@
 export { writeSpreadsheet } from "./export"
-export type { SheetItem } from "./items"
 export { readSpreadsheet } from "./read-spreadsheet"
 export { SheetError } from "./sheet"
 export { textKey } from "./words"

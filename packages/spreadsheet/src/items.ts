@@ -2,9 +2,9 @@
 import {
   type DateOrder,
   IMPORT_FIELD_LABELS,
-  type ItemInput,
   MAX_LENGTH,
   type RowProblem,
+  type SheetItem,
 } from "@fixvouch/domain"
 import { readDay } from "./dates"
 import { isExportHeader } from "./export"
@@ -12,16 +12,9 @@ import { meaningOf } from "./headings"
 import { readLocation } from "./locations"
 import { readPriority } from "./priorities"
 import type { Row } from "./sheet"
-import { type ImportedStatus, readStatus } from "./statuses"
+import { readStatus } from "./statuses"
 import { cellsOf, type Table, textOf } from "./table"
 import { excerpt, isPlaceholder, textKey } from "./words"
-
-export interface SheetItem extends Omit<ItemInput, "contractorId"> {
-  row: number
-  reference: string | null
-  contractor: string | null
-  status: ImportedStatus
-}
 
 const TEXT_LIMITS = [
   ["reference", MAX_LENGTH.reference],

@@ -2,6 +2,7 @@ import {
   type ImportChoices,
   MAX_IMPORT_ROWS,
   PRIORITY_LABELS,
+  type SheetItem,
   type SheetReading,
   STATUS_LABELS,
 } from "@fixvouch/domain"
@@ -9,7 +10,7 @@ import type { Column } from "./columns"
 import { orderOf } from "./dates"
 import { readSheets } from "./file/read-sheets"
 import { CONVINCING_SCORE } from "./header"
-import { readItems, type SheetItem } from "./items"
+import { readItems } from "./items"
 import { withRepeatedLocations } from "./locations"
 import { readPriority } from "./priorities"
 import { SheetError, tooManyRows, TOP_ROWS } from "./sheet"

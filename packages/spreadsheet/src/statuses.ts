@@ -1,9 +1,9 @@
-import { DATE_ORDERS } from "@fixvouch/domain"
+import { DATE_ORDERS, type SheetItem } from "@fixvouch/domain"
 import { readDay } from "./dates"
 import type { Cell, Table } from "./table"
 import { isPlaceholder, wordsOf } from "./words"
 
-export type ImportedStatus = "open" | "accepted"
+type ImportedStatus = SheetItem["status"]
 
 /** `done` is the contractor's word for it, which some lists follow with a check. */
 type Stage = ImportedStatus | "done"

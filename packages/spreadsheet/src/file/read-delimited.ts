@@ -1,5 +1,5 @@
-import { detect } from "chardet"
-import iconv from "iconv-lite"
+import { isUtf8 } from "node:buffer"
+import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js"
 import Papa from "papaparse"
 import { unescapeFormula } from "../formulas"
 import { findHeader } from "../header"
@@ -15,22 +15,25 @@ import {
 } from "../sheet"
 
 const DELIMITERS = [",", ";", "\t", "|"]
+/** Characters parsed at a time, so that a file past a limit is refused before the rest is split. */
+const CHUNK_SIZE = 256 * 1024
+const ROWS_IN_EXCEL = 2 ** 20
 
 export function readDelimited(bytes: Buffer): Row[] {
-  const text = iconv
-    .decode(bytes, detect(bytes) ?? "utf-8")
+  // The Encoding Standard's decoder, in which a byte-order mark (UTF-16) comes first.
+  const text = legacyHookDecode(bytes, isUtf8(bytes) ? "utf-8" : "windows-1252")
     .replace(/\r\r?\n|\r/g, "\n")
     // A hint for Excel, which doesn't show it as a row.
     .replace(/^sep=.\n/i, "")
-  if (text.slice(0, 1000).includes("\0\0")) {
-    throw new SheetError("invalid", "This is not a spreadsheet. Choose an XLSX, CSV or TSV file.")
+  if (text.slice(0, 16).includes("\0")) {
+    throw new SheetError("invalid", "This file can't be read. Save the list as XLSX or CSV.")
   }
 
-  const { rows, brokenRow } = parse(text, delimiterOf(text), MAX_SHEET_ROWS + 1)
+  const { rows, brokenRow } = parse(text, delimiterOf(text), MAX_SHEET_ROWS)
   if (rows.length > MAX_SHEET_ROWS) throw tooManyRows()
   // A stray quotation mark swallows the rows after it, so none of them can be trusted.
   if (brokenRow) {
-    const message = `Row ${brokenRow} has a quotation mark out of place. Correct it and try again.`
+    const message = `Row ${brokenRow} has a quotation mark out of place, or never ends. Correct it.`
     throw new SheetError("invalid", message)
   }
   return rows
@@ -46,25 +49,28 @@ function delimiterOf(text: string): string {
   ).delimiter
 }
 
+/** Stops at a broken row, or soon after it has more than `maxRows`. */
 function parse(text: string, delimiter: string, maxRows: number) {
   const rows: Row[] = []
   let brokenRow: number | undefined
-  let number = 0
-  let cellCount = 0
-  Papa.parse<string[]>(text, {
-    delimiter,
-    newline: "\n",
-    // The fast mode splits the whole text before it gives the first row.
-    fastMode: false,
-    step({ data, errors }, parser) {
-      number += 1
-      cellCount += data.length
-      if (cellCount > MAX_CELLS) throw tooManyCells()
-      if (errors.length > 0) brokenRow ??= number
-      const row = rowOf(number, data.map(unescapeFormula))
+  let rowsRead = 0
+  let cellsRead = 0
+
+  function chunk({ data, errors }: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+    const brokenAt = errors[0]?.row
+    for (const cells of data.slice(0, brokenAt)) {
+      rowsRead += 1
+      cellsRead += cells.length
+      const row = rowOf(rowsRead, cells.map(unescapeFormula))
       if (row) rows.push(row)
-      if (rows.length === maxRows) parser.abort()
-    },
-  })
+    }
+    if (cellsRead > MAX_CELLS || rowsRead > ROWS_IN_EXCEL + 1) throw tooManyCells()
+    const endless = data.length === 0 && text.length > CHUNK_SIZE
+    if (endless || brokenAt !== undefined) brokenRow = rowsRead + 1
+    if (brokenRow || rows.length > maxRows) parser.abort()
+  }
+
+  const config = { delimiter, newline: "\n", chunkSize: CHUNK_SIZE, chunk } as const
+  Papa.parse(text, config)
   return { rows, brokenRow }
 }

@@ -1,0 +1,27 @@
+import type { endpoints } from "@fixvouch/api"
+import { filterItems, punchListFileName } from "@fixvouch/domain"
+import { writeSpreadsheet } from "@fixvouch/spreadsheet"
+import type { z } from "zod"
+import type { Caller } from "../context"
+import { noSuchProject, requireAccess } from "../projects/access"
+import { findProject } from "../projects/project-queries"
+import { spend } from "../rate-limits"
+import { inTurn, SPREADSHEET_RATE } from "./limits"
+import { findRegister } from "./queries"
+
+export async function exportRegister(
+  caller: Caller,
+  { projectId, format, filter, today }: z.output<typeof endpoints.exportRegister.input>,
+) {
+  const { db, user } = caller
+  await requireAccess(db, projectId, user.id)
+  await spend(caller, SPREADSHEET_RATE, user.id)
+  const project = await findProject(db, projectId)
+  if (!project) throw noSuchProject()
+
+  const bytes = await inTurn(async () => {
+    const { items, contractors } = await findRegister(db, projectId)
+    return writeSpreadsheet(format, filterItems(items, filter, today), contractors)
+  })
+  return { name: punchListFileName(project, today, format), bytes }
+}
