@@ -184,9 +184,12 @@ create table contractor_links (
 -- Each sharing of a link has a token of its own, as a hash cannot be shared again.
 create table link_tokens (
   token_hash text primary key,
-  link_id uuid not null references contractor_links on delete cascade
+  link_id uuid not null references contractor_links on delete cascade,
+  -- The user who was given the address. Null if the server mailed it to the contractor.
+  shared_by uuid references users on delete set null
 );
 create index on link_tokens (link_id);
+create index on link_tokens (shared_by);
 
 -- The browsers that have opened a link, with its PIN if it has one.
 create table link_visitors (

@@ -1,4 +1,5 @@
 import type { Logger } from "pino"
+import type { CheckReceipt } from "./billing/check-receipt"
 import type { Database } from "./database/database"
 import type { SendMail } from "./mail"
 
@@ -6,6 +7,7 @@ import type { SendMail } from "./mail"
 export interface Context {
   db: Database
   sendMail: SendMail
+  checkReceipt: CheckReceipt
   log: Logger
   now: () => Date
   mediaDir: string

@@ -1,5 +1,5 @@
 import type { Account, Company } from "@fixvouch/api"
-import type { Role } from "@fixvouch/domain"
+import type { Branding, Role } from "@fixvouch/domain"
 import type { Sql } from "../database/database"
 
 const BRANDING = `json_build_object('name', brand_name, 'color', brand_color, 'logoKey', brand_logo_key)`
@@ -42,4 +42,61 @@ export async function findOwnerRole(sql: Sql, ownerId: string, userId: string) {
     [ownerId, userId],
   )
   return found?.role
+}
+
+/** False if the account is deleted. */
+export async function lockUser(sql: Sql, userId: string): Promise<boolean> {
+  const users = await sql.query(
+    "select from users where id = $1 and deleted_at is null for no key update",
+    [userId],
+  )
+  return users.length > 0
+}
+
+export type ProfileChanges = Partial<Pick<Account, "displayName" | "submissionEmails">>
+
+export async function updateProfile(sql: Sql, userId: string, changes: ProfileChanges) {
+  const { displayName, submissionEmails } = changes
+  await sql.query(
+    `update users set display_name = case when $2 then $3 else display_name end,
+       submission_emails = coalesce($4, submission_emails)
+     where id = $1`,
+    [userId, displayName !== undefined, displayName, submissionEmails],
+  )
+}
+
+export async function isLogoOf(sql: Sql, ownerId: string, key: string): Promise<boolean> {
+  const logos = await sql.query(
+    "select from media where key = $1 and brand_owner_id = $2 for key share",
+    [key, ownerId],
+  )
+  return logos.length > 0
+}
+
+/** The owner is a user or a company, so one of the two updates finds its row. */
+export async function updateBranding(sql: Sql, ownerId: string, branding: Branding) {
+  await sql.query(
+    `with personal as (
+       update users set brand_name = $2, brand_color = $3, brand_logo_key = $4 where id = $1
+     )
+     update companies set brand_name = $2, brand_color = $3, brand_logo_key = $4 where id = $1`,
+    [ownerId, branding.name, branding.color, branding.logoKey],
+  )
+}
+
+/** Without a company, it means her links in every project. */
+export interface Sharer {
+  userId: string
+  companyId?: string
+}
+
+export function findSharedLinks(sql: Sql, { userId, companyId }: Sharer, now: Date) {
+  return sql.query<{ projectId: string; linkIds: string[] }>(
+    `select project_id, array_agg(links.id) as link_ids
+     from contractor_links as links join projects on projects.id = project_id
+     where links.id in (select link_id from link_tokens where shared_by = $1)
+       and owner_id = coalesce($2, owner_id) and revoked_at is null and expires_at > $3
+     group by project_id order by project_id`,
+    [userId, companyId, now],
+  )
 }

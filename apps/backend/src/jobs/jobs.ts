@@ -1,3 +1,4 @@
+import { purgeDeletedAccounts } from "../accounts/deletion"
 import { recheckSubscriptions } from "../billing/operations"
 import type { Context } from "../context"
 import { expireLinks } from "../links/end-links"
@@ -20,5 +21,6 @@ export const JOBS: Job[] = [
   { name: "forget-expired-sign-ins", everyMinutes: 60, run: forgetExpiredSignIns },
   { name: "forget-old-rate-limits", everyMinutes: 60, run: forgetOldRateLimits },
   { name: "recheck-subscriptions", everyMinutes: 60, run: recheckSubscriptions },
+  { name: "purge-deleted-accounts", everyMinutes: 60, run: purgeDeletedAccounts },
   { name: "sweep-media", everyMinutes: 6 * 60, run: sweepMedia },
 ]

@@ -44,7 +44,7 @@ export async function createLink(
     await sendItems(write, await readLink(write, linkId), input)
     return {
       link: await readLink(write, linkId),
-      url: await newAddress(sql, caller.publicUrl, linkId),
+      url: await newAddress(sql, caller.publicUrl, linkId, caller.user.id),
     }
   })
 }
@@ -52,7 +52,7 @@ export async function createLink(
 export function shareLinkAgain(caller: Caller, { projectId, linkId }: OneLink) {
   return writeProject(caller, projectId, { permission: "sendLinks" }, async (write) => ({
     link: requireLive(await readLink(write, linkId)),
-    url: await newAddress(write.sql, caller.publicUrl, linkId),
+    url: await newAddress(write.sql, caller.publicUrl, linkId, caller.user.id),
   }))
 }
 

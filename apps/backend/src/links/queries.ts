@@ -49,10 +49,11 @@ export async function saveLink({ sql, project, actorId, now }: ProjectWrite, lin
   return saved.length > 0
 }
 
-export async function insertToken(sql: Sql, linkId: string, tokenHash: string) {
-  await sql.query("insert into link_tokens (token_hash, link_id) values ($1, $2)", [
+export async function insertToken(sql: Sql, linkId: string, tokenHash: string, sharedBy?: string) {
+  await sql.query("insert into link_tokens (token_hash, link_id, shared_by) values ($1, $2, $3)", [
     tokenHash,
     linkId,
+    sharedBy,
   ])
 }
 

@@ -1,5 +1,6 @@
 import { ApiError } from "@fixvouch/api"
 import type { Request } from "express"
+import { accountDeleted } from "../accounts/lock-account"
 import type { Caller, Context } from "../context"
 import type { Exchange } from "../http/body"
 import { readCookie } from "../http/cookies"
@@ -17,6 +18,6 @@ export function sessionToken(request: Request): string {
 export async function authenticate(context: Context, { request }: Exchange): Promise<Caller> {
   const session = await findSession(context.db, hashToken(sessionToken(request)), context.now())
   if (!session) throw new ApiError("signed_out", "Sign in to carry on.")
-  if (!session.user) throw new ApiError("account_deleted", "This account has been deleted.")
+  if (!session.user) throw accountDeleted()
   return { ...context, user: session.user }
 }

@@ -1,5 +1,7 @@
 import { type Duration, milliseconds } from "date-fns"
 import { pino } from "pino"
+import { confirmNoReceipt } from "../../src/billing/check-receipt"
+import { grantPro } from "../../src/billing/operations"
 import { runDueJobs } from "../../src/jobs/schedule"
 import { type Parts, startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
@@ -15,6 +17,7 @@ export async function startTestServer(parts: Partial<Parts> = {}) {
   const server = await startServer(readSettings(environment.variables), {
     log: pino({}, { write: (line) => logLines.push(line) }),
     now: () => new Date(Date.now() + aheadMs),
+    checkReceipt: confirmNoReceipt,
     ...parts,
   })
   const { context } = server
@@ -25,12 +28,7 @@ export async function startTestServer(parts: Partial<Parts> = {}) {
     logLines,
     moveClock: (duration: Duration) => void (aheadMs += milliseconds(duration)),
     runJobs: () => runDueJobs(context),
-    async makePro(email: string) {
-      await context.db.query(
-        "update users set pro_renews_at = '2100-01-01', pro_state = 'granted' where email = $1",
-        [email],
-      )
-    },
+    makePro: (email: string) => grantPro(context, email, new Date("2100-01-01")),
     async stop() {
       await server.stop()
       await environment.remove()

@@ -1,0 +1,15 @@
+import { endpoints } from "@fixvouch/api"
+import { DONE, userRoute } from "../http/route"
+import { deleteAccount } from "./deletion"
+import { saveBranding, updateAccount } from "./operations"
+import { thenReadAccount } from "./read-account"
+
+export const accountRoutes = [
+  userRoute(endpoints.updateAccount, thenReadAccount(updateAccount)),
+  userRoute(endpoints.saveBranding, thenReadAccount(saveBranding)),
+
+  userRoute(endpoints.deleteAccount, async (caller) => {
+    await deleteAccount(caller)
+    return DONE
+  }),
+]

@@ -1,0 +1,18 @@
+import { findOwnerRole } from "../accounts/queries"
+import type { Caller } from "../context"
+import type { Sql } from "../database/database"
+import { lockOwner } from "../plans/queries"
+import { requirePermission } from "../projects/access"
+
+/** An admin's write. Her role is read under the lock, so two admins cannot remove each other. */
+export function manageCompany<T>(
+  { db, user }: Caller,
+  companyId: string,
+  work: (sql: Sql) => Promise<T>,
+): Promise<T> {
+  return db.transaction(async (sql) => {
+    await lockOwner(sql, companyId)
+    requirePermission(await findOwnerRole(sql, companyId, user.id), "manageCompany")
+    return work(sql)
+  })
+}
