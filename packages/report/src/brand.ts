@@ -1,4 +1,6 @@
 import type { Branding, Project } from "@fixvouch/domain"
+import { readableColor } from "color2k"
+import { COLORS } from "./layout/theme"
 
 interface BrandOwner {
   id: string
@@ -16,4 +18,10 @@ export function brandOf(
 ) {
   const owner = account.companies.find(({ id }) => id === project.ownerId) ?? account
   return { ownerId: owner.id, branding: owner.branding, subscribed: owner.usage.unlimited }
+}
+
+/** The brand colour is only ever a ground, under black or white text, so any colour reads well. */
+export function accentOf(color: string | null) {
+  const ground = color ?? COLORS.ink
+  return { ground, text: readableColor(ground) }
 }

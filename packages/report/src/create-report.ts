@@ -1,15 +1,16 @@
 import { dayOf, type Photo } from "@fixvouch/domain"
-import { readableColor } from "color2k"
 import { PDFDocument } from "pdf-lib/cjs/index.js"
+import { accentOf } from "./brand"
 import { createEntryLoader } from "./entries"
 import type { ReportContent, ReportInput } from "./input"
 import { Flow } from "./layout/flow"
 import { createTypesetter, type Typesetter } from "./layout/text"
-import { COLORS, MARGIN, PAPERS, TYPE } from "./layout/theme"
+import { MARGIN, PAPERS, TYPE } from "./layout/theme"
+import { REPORT_TITLE } from "./names"
 import { createPacer } from "./pacer"
 import { Font } from "./pdf/font"
 import { embedJpeg } from "./pdf/image"
-import { cover, REPORT_TITLE } from "./sections/cover"
+import { cover } from "./sections/cover"
 import { addDetails } from "./sections/details"
 import { footer, runningHead } from "./sections/margins"
 import type { Setting } from "./sections/parts"
@@ -77,11 +78,10 @@ async function createDocument({ records, author, now }: ReportContent): Promise<
 }
 
 function createSetting(content: ReportContent, typesetter: Typesetter): Setting {
-  const ground = content.branding?.color ?? COLORS.ink
   return {
     ...typesetter,
     width: PAPERS[content.options.paper].width - 2 * MARGIN.side,
-    accent: { ground, text: readableColor(ground) },
+    accent: accentOf(content.branding?.color ?? null),
     today: dayOf(content.now),
     contractorNames: new Map(content.records.contractors.map(({ id, name }) => [id, name])),
   }

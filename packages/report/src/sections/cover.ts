@@ -3,13 +3,12 @@ import type { ReportContent } from "../input"
 import { type Block, onGround, sideBySide, space, stack } from "../layout/blocks"
 import { oneLine } from "../layout/text"
 import { MARGIN, TYPE } from "../layout/theme"
+import { REPORT_TITLE } from "../names"
 import { fitInside, type Image } from "../pdf/image"
 import type { Setting } from "./parts"
 
 const LOGO_FRAME = { width: 170, height: 44 }
 const GUTTER = 16
-
-export const REPORT_TITLE = "Punch list report"
 
 /** The top of the first page: who made the report, for which project, and what is in it. */
 export function cover(

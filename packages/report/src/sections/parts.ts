@@ -19,7 +19,6 @@ import { COLORS, type TextStyle, TONES, TYPE } from "../layout/theme"
 export interface Setting extends Typesetter {
   /** Between the margins. */
   width: number
-  /** The brand colour is only ever a ground, under black or white text, so any colour reads. */
   accent: { ground: string; text: string }
   today: string
   contractorNames: Map<string | null, string>

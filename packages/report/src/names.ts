@@ -1,5 +1,7 @@
 import { dayOf, type Project } from "@fixvouch/domain"
 
+export const REPORT_TITLE = "Punch list report"
+
 // File systems allow 255 bytes, and a letter takes up to four.
 const MAX_NAME_LETTERS = 55
 
