@@ -6,6 +6,7 @@ import { noSniff } from "helmet"
 import { pinoHttp } from "pino-http"
 import type { Context } from "./context"
 import { answerError } from "./http/answer-error"
+import { contractorPage } from "./pages/contractor"
 import { portalPages } from "./pages/portal"
 import { ROUTES } from "./routes"
 
@@ -26,7 +27,7 @@ export function createApp(context: Context, trustedProxies: number): Express {
     })
   }
 
-  app.use(portalPages())
+  app.use(contractorPage(), portalPages())
   app.use(() => {
     throw new ApiError("not_found", "There is nothing at this address.")
   })

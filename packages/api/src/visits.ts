@@ -1,6 +1,13 @@
-// What a contractor's browser is told.
-import { PRIORITIES, STATUSES } from "@fixvouch/domain"
+// What a contractor's browser and the server say to each other.
+import {
+  MAX_SUBMISSION_PHOTOS,
+  PRIORITIES,
+  STATUSES,
+  submissionNoteInput,
+  TOO_MANY_PHOTOS_MESSAGE,
+} from "@fixvouch/domain"
 import { z } from "zod"
+import { id } from "./endpoint"
 
 const visitPhotoSchema = z.object({
   /** The marked copy where there is one. Null while the file is still on a phone. */
@@ -54,3 +61,12 @@ export const visitSchema = z.object({
   more: z.boolean(),
 })
 export type Visit = z.infer<typeof visitSchema>
+
+export const workSchema = z.object({
+  linkId: id,
+  itemId: id,
+  submissionId: id,
+  note: submissionNoteInput,
+  photoKeys: z.array(id).max(MAX_SUBMISSION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE),
+})
+export type Work = z.infer<typeof workSchema>

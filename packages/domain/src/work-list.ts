@@ -5,12 +5,12 @@ import type { Item } from "./records"
 
 /** An open item is on no link. */
 export const WORK_STATUSES = ["sent", "returned", "awaiting_review", "accepted"] as const
-export type WorkStatus = (typeof WORK_STATUSES)[number]
 
 export const TOO_MANY_PHOTOS_MESSAGE = `An item can have at most ${MAX_SUBMISSION_PHOTOS} photos.`
+export const PHOTO_MISSING_MESSAGE = "A photo is missing. Check the photos and submit again."
 
 export interface WorkSection<T> {
-  status: WorkStatus
+  status: (typeof WORK_STATUSES)[number]
   groups: ItemGroup<T>[]
 }
 

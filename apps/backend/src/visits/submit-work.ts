@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto"
-import { ApiError, type endpoints, type VisitItem } from "@fixvouch/api"
-import { blankPhoto, type Logged, type Photo } from "@fixvouch/domain"
-import type { z } from "zod"
+import { ApiError, type VisitItem, type Work } from "@fixvouch/api"
+import { blankPhoto, type Logged, type Photo, PHOTO_MISSING_MESSAGE } from "@fixvouch/domain"
 import { findItems } from "../projects/item-queries"
 import { savePhotos } from "../projects/photo-queries"
 import type { ProjectWrite } from "../projects/write-project"
@@ -10,8 +9,6 @@ import { findVisitItems } from "./item-queries"
 import { notOnLink, requireToDo } from "./require-to-do"
 import { type Visitor, writeThroughLink } from "./visitor"
 import * as queries from "./work-queries"
-
-type Work = z.output<typeof endpoints.submitWork.input>
 
 /** Returns the item as it stands afterwards. */
 export function submitWork(visitor: Visitor, work: Work): Promise<VisitItem> {
@@ -37,7 +34,7 @@ async function recordSubmission(write: ProjectWrite, work: Work): Promise<void> 
   const waiting = await queries.findWaitingUploads(write.sql, work)
   const uploads = waiting.filter((upload) => work.photoKeys.includes(upload.remoteKey))
   if (uploads.length < new Set(work.photoKeys).size) {
-    throw new ApiError("file_missing", "A photo is missing. Check the photos and submit again.")
+    throw new ApiError("file_missing", PHOTO_MISSING_MESSAGE)
   }
 
   const { description, location, notes } = item.record

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import { createApi, endpoints, mediaPath } from "@fixvouch/api"
+import { createApi, endpoints, mediaPath, type Work } from "@fixvouch/api"
 import type { ContractorValues } from "@fixvouch/domain"
 import axios from "axios"
 import type { z } from "zod"
@@ -9,7 +9,6 @@ import type { TestUser } from "./users"
 
 type LinkInput = z.input<typeof endpoints.createLink.input>
 type SharedLink = z.output<typeof endpoints.createLink.output>
-type Work = z.input<typeof endpoints.submitWork.input>
 
 /** Sends items by link, for 7 days and without a PIN unless told otherwise. */
 export function sendLink(

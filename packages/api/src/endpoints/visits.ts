@@ -1,14 +1,9 @@
 // The contractor's side of a link. Each call answers `link_inactive` once the link has ended, and
 // `pin_needed` to a browser that has to open it first.
-import {
-  MAX_SUBMISSION_PHOTOS,
-  pinInput,
-  submissionNoteInput,
-  TOO_MANY_PHOTOS_MESSAGE,
-} from "@fixvouch/domain"
+import { pinInput } from "@fixvouch/domain"
 import { z } from "zod"
 import { done, endpoint, id } from "../endpoint"
-import { visitItemSchema, visitSchema } from "../visits"
+import { visitItemSchema, visitSchema, workSchema } from "../visits"
 
 /** Gives the browser the HttpOnly cookie that the other calls, uploads and photos need. */
 export const openLink = endpoint({
@@ -36,12 +31,6 @@ export const removeUpload = endpoint({
 export const submitWork = endpoint({
   method: "post",
   path: "/visits/:linkId/submissions",
-  input: z.object({
-    linkId: id,
-    itemId: id,
-    submissionId: id,
-    note: submissionNoteInput,
-    photoKeys: z.array(id).max(MAX_SUBMISSION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE),
-  }),
+  input: workSchema,
   output: visitItemSchema,
 })

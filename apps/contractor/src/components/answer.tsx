@@ -1,0 +1,143 @@
+import type { VisitItem } from "@fixvouch/api"
+import { MAX_LENGTH } from "@fixvouch/domain"
+import { CloudOff } from "lucide-preact"
+import { useState } from "preact/hooks"
+import { addPhotos, submit } from "../link/actions"
+import { changeDraft, discardDraft, draftOf, photosOf, survivesReload } from "../link/drafts"
+import { carryOn } from "../link/exchange"
+import { trouble } from "../link/visit"
+import { DraftPhotos, PhotoButtons } from "./draft-photos"
+import { Panel } from "./panel"
+import { CannotDo, NoPhotoQuestion } from "./questions"
+import { Refusals } from "./refusals"
+
+interface AnswerProps {
+  linkId: string
+  item: VisitItem
+}
+
+/** What the contractor says of an item that is his to do. */
+export function Answer({ linkId, item }: AnswerProps) {
+  const [declining, setDeclining] = useState(false)
+  const draft = draftOf(item.id)
+
+  function send(...lines: string[]) {
+    setDeclining(false)
+    submit(linkId, item, [...lines, draft?.note].filter(Boolean).join("\n"))
+  }
+
+  if (draft?.submission) return <Queued item={item} note={draft.submission.note} />
+  if (declining) return <CannotDo onSubmit={send} onCancel={() => setDeclining(false)} />
+  if (draft || item.uploads.length > 0) {
+    return <WorkForm item={item} onSubmit={() => send()} onDecline={() => setDeclining(true)} />
+  }
+  return (
+    <div class="buttons">
+      <button class="button" onClick={() => changeDraft(item.id, () => ({}))}>
+        I've fixed this
+      </button>
+      <button class="button ghost" onClick={() => setDeclining(true)}>
+        Can't do this
+      </button>
+    </div>
+  )
+}
+
+interface WorkFormProps {
+  item: VisitItem
+  onSubmit: () => void
+  onDecline: () => void
+}
+
+function WorkForm({ item, onSubmit, onDecline }: WorkFormProps) {
+  const [preparing, setPreparing] = useState(false)
+  const [asking, setAsking] = useState(false)
+  const draft = draftOf(item.id)
+  const hasPhotos = photosOf(item).length > 0
+  const isBlank = !hasPhotos && !preparing && !draft?.note && !draft?.removedIds.length
+
+  async function add(files: File[]) {
+    setAsking(false)
+    setPreparing(true)
+    await addPhotos(item, files).finally(() => setPreparing(false))
+  }
+
+  return (
+    <Panel title="Completion photos">
+      <DraftPhotos item={item} removable />
+      {draft && <Refusals draft={draft} />}
+      {draft?.unsentIds[0] && <NotSentYet />}
+      <PhotoButtons itemId={item.id} disabled={preparing} onPick={add} />
+      {!hasPhotos && <p class="muted">Camera won't open? Open this link in your browser.</p>}
+      <label class="field">
+        Note (optional)
+        <textarea
+          rows={2}
+          maxLength={MAX_LENGTH.submissionNote}
+          value={draft?.note ?? ""}
+          onInput={({ currentTarget }) =>
+            changeDraft(item.id, () => ({ note: currentTarget.value }))
+          }
+        />
+      </label>
+      {asking ? (
+        <NoPhotoQuestion onSubmit={onSubmit} onCancel={() => setAsking(false)} />
+      ) : (
+        <div class="buttons">
+          <button
+            class="button primary"
+            disabled={preparing}
+            onClick={hasPhotos ? onSubmit : () => setAsking(true)}
+          >
+            {preparing ? "Preparing…" : "Submit"}
+          </button>
+          <button
+            class="button ghost"
+            disabled={preparing}
+            onClick={isBlank ? () => discardDraft(item.id) : onDecline}
+          >
+            {isBlank ? "Cancel" : "Can't do this"}
+          </button>
+        </div>
+      )}
+    </Panel>
+  )
+}
+
+interface QueuedProps {
+  item: VisitItem
+  note: string
+}
+
+function Queued({ item, note }: QueuedProps) {
+  return (
+    <Panel title={trouble.value ? "Your answer" : "Sending your answer…"}>
+      <DraftPhotos item={item} />
+      {note && <p class="text">{note}</p>}
+      <NotSentYet />
+      {trouble.value && (
+        <button class="button" onClick={() => changeDraft(item.id, () => ({ submission: null }))}>
+          Change answer
+        </button>
+      )}
+    </Panel>
+  )
+}
+
+function NotSentYet() {
+  if (!trouble.value) return null
+  const { code, message } = trouble.value
+  return (
+    <div class="banner warning" role="status">
+      <CloudOff />
+      <span>
+        <b>Not sent yet</b>
+        {code === "offline" ? "Keep this page open. It sends when you have signal." : message}
+        {!survivesReload.value && " This browser will lose it if you leave."}
+      </span>
+      <button onClick={carryOn}>
+        <u>Retry</u>
+      </button>
+    </div>
+  )
+}
