@@ -1,14 +1,15 @@
 import { can } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
 import { useMutation } from "@tanstack/react-query"
-import { ImageOff, PenLine, Trash2, X } from "lucide-react-native"
+import { PenLine, Trash2, X } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Darkroom } from "@/components/photo/darkroom"
+import { PhotoGone } from "@/components/photo/photo-gone"
 import { PhotoPager } from "@/components/photo/photo-pager"
 import { ProjectGate } from "@/components/project/project-gate"
-import { Button, EmptyState, IconButton, Screen, useConfirm } from "@/components/ui"
+import { Button, IconButton, Screen, useConfirm } from "@/components/ui"
 import type { OpenProject } from "@/hooks/use-project"
 import { evidenceSlides, itemSlides, PHOTO_NAMES } from "@/lib/item-photos"
 import type { Routes, ScreenProps } from "@/navigation/routes"
@@ -63,10 +64,11 @@ function PhotoViewer({ project, params: { projectId, photoId, submissionId } }: 
     },
   })
 
+  if (!slide) return <PhotoGone />
   return (
     <Screen
-      title={PHOTO_NAMES[slide?.kind ?? "before"]}
-      subtitle={slide && `${index + 1} of ${slides.length}`}
+      title={PHOTO_NAMES[slide.kind]}
+      subtitle={`${index + 1} of ${slides.length}`}
       leading={<IconButton icon={X} label="Close" onPress={() => navigation.goBack()} />}
       action={
         changeable && (
@@ -78,16 +80,12 @@ function PhotoViewer({ project, params: { projectId, photoId, submissionId } }: 
         )
       }
     >
-      {slide ? (
-        <PhotoPager
-          projectId={projectId}
-          pictures={slides.map(({ picture }) => picture)}
-          index={index}
-          onIndexChange={setPlace}
-        />
-      ) : (
-        <EmptyState icon={ImageOff} title="No photo" message="This photo has been deleted." />
-      )}
+      <PhotoPager
+        projectId={projectId}
+        pictures={slides.map(({ picture }) => picture)}
+        index={index}
+        onIndexChange={setPlace}
+      />
       <View className="px-4" style={{ paddingBottom: bottom + 12 }}>
         {changeable && (
           <Button

@@ -14,7 +14,10 @@ export const phoneFiles: Files = {
   },
 
   async adopt(cacheUri, path) {
-    await new File(cacheUri).move(newFile(path))
+    const file = new File(cacheUri)
+    // On a full disk, Android's JPEG encoder leaves an empty file and reports no error.
+    if (file.size === 0) throw new Error("The file was not written.")
+    await file.move(newFile(path))
   },
 
   read: (path) => new File(Paths.document, path).bytes(),

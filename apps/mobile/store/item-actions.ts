@@ -4,7 +4,7 @@ import { itemValues, newItemRow } from "./new-rows"
 import type { ProjectRef } from "./record-store"
 import { shownItem } from "./shown"
 
-const EMPTY_DRAFT: ItemInput = {
+export const EMPTY_DRAFT: ItemInput = {
   description: "",
   location: "",
   priority: "medium",

@@ -1,0 +1,44 @@
+import { formatDay } from "@fixvouch/domain"
+import { CalendarDays } from "lucide-react-native"
+import { useState } from "react"
+import { Chip, ChipRow, Field } from "@/components/ui"
+import { useServices } from "@/hooks/use-device"
+import { quickDueDates } from "@/lib/due-dates"
+import { DueDateSheet } from "./due-date-sheet"
+
+interface DueDateFieldProps {
+  value: string | null
+  onChange: (dueDate: string | null) => void
+}
+
+export function DueDateField({ value, onChange }: DueDateFieldProps) {
+  const { now } = useServices()
+  const [picking, setPicking] = useState(false)
+  const day = value ? formatDay(value) : "No date"
+
+  return (
+    <Field label="Due date">
+      <ChipRow>
+        <Chip
+          label={day}
+          aria-label={`Due date: ${day}`}
+          icon={CalendarDays}
+          selected={value !== null}
+          opens
+          onPress={() => setPicking(true)}
+        />
+        {quickDueDates(now()).map((choice) => (
+          <Chip
+            key={choice.label}
+            label={choice.label}
+            selected={choice.value === value}
+            onPress={() => onChange(choice.value === value ? null : choice.value)}
+          />
+        ))}
+      </ChipRow>
+      {picking && (
+        <DueDateSheet value={value} onChange={onChange} onClose={() => setPicking(false)} />
+      )}
+    </Field>
+  )
+}

@@ -1,0 +1,39 @@
+import { dayOf, isOverdue, type Item } from "@fixvouch/domain"
+import { Clock, CloudUpload, MapPin } from "lucide-react-native"
+import { View } from "react-native"
+import { Badge, Icon, StatusBadge, Text } from "@/components/ui"
+import { useServices } from "@/hooks/use-device"
+
+/** A description longer than this is set as a paragraph, not as a title. */
+const TITLE_LENGTH = 120
+
+interface ItemHeadingProps {
+  item: Item
+  waiting: boolean
+}
+
+export function ItemHeading({ item, waiting }: ItemHeadingProps) {
+  const { now } = useServices()
+  const overdue = !item.deletedAt && isOverdue(item, dayOf(now()))
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap gap-2">
+        <StatusBadge status={item.status} />
+        {overdue && <Badge tone="danger" icon={Clock} label="Overdue" />}
+        {waiting && <Badge icon={CloudUpload} label="Waiting to sync" />}
+      </View>
+      <Text
+        selectable
+        className={item.description.length > TITLE_LENGTH ? "font-medium" : "text-xl font-semibold"}
+      >
+        {item.description}
+      </Text>
+      <View className="flex-row gap-1.5">
+        <View className="pt-1">
+          <Icon as={MapPin} size={16} className="text-muted-foreground" />
+        </View>
+        <Text className="flex-1 text-muted-foreground">{item.location}</Text>
+      </View>
+    </View>
+  )
+}

@@ -1,0 +1,15 @@
+import { ImageOff } from "lucide-react-native"
+import { EmptyState, Screen } from "@/components/ui"
+
+/** A colleague can delete a photo while it is open here. */
+export function PhotoGone() {
+  return (
+    <Screen title="Photo">
+      <EmptyState
+        icon={ImageOff}
+        title="This photo has been deleted"
+        message="Go back to see the item's other photos."
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,87 @@
+import { Camera, Trash2 } from "lucide-react-native"
+import { useRef, useState } from "react"
+import { View } from "react-native"
+import { EditorPhotos } from "@/components/item/editor-photos"
+import { ItemFields, type ItemFieldsHandle } from "@/components/item/item-fields"
+import { ProjectGate } from "@/components/project/project-gate"
+import { Banner, Button, FormScreen, IconButton } from "@/components/ui"
+import { useEditorExits } from "@/hooks/use-editor-exits"
+import { useItemForm } from "@/hooks/use-item-form"
+import { usePhotoIntake } from "@/hooks/use-photo-intake"
+import type { OpenProject } from "@/hooks/use-project"
+import type { CaptureParams, ScreenProps } from "@/navigation/routes"
+
+export function ItemEditorScreen({ route: { params } }: ScreenProps<"ItemEditor">) {
+  return (
+    <ProjectGate projectId={params.projectId} title="Item">
+      {(project) => <ItemEditor key={params.itemId} project={project} params={params} />}
+    </ProjectGate>
+  )
+}
+
+interface ItemEditorProps {
+  project: OpenProject
+  params: CaptureParams
+}
+
+function ItemEditor({ project, params }: ItemEditorProps) {
+  const form = useItemForm(project, params)
+  const intake = usePhotoIntake(project, "ItemEditor", params)
+  const exits = useEditorExits(project, params, form)
+  const fields = useRef<ItemFieldsHandle>(null)
+  // Fixed on opening, so that the screen does not change as it slides away.
+  const [isNew] = useState(!form.item)
+
+  function save(onward: "done" | "next") {
+    if (exits.leaving) return
+    const faulty = form.check()
+    if (faulty) fields.current?.focus(faulty)
+    else exits.save(onward)
+  }
+
+  return (
+    <FormScreen
+      title={isNew ? "New item" : `Edit item ${form.item?.number ?? ""}`}
+      subtitle={form.draft && !form.failure ? "Draft saved on this phone" : project.project.name}
+      action={
+        form.draft && (
+          <IconButton
+            icon={Trash2}
+            label="Discard draft"
+            disabled={intake.arriving > 0}
+            onPress={exits.discard}
+          />
+        )
+      }
+      footer={
+        <>
+          {form.failure && <Banner tone="danger" title={form.failure.message} />}
+          {isNew ? (
+            <View className="flex-row gap-2">
+              <Button
+                label="Save"
+                variant="secondary"
+                className="grow"
+                onPress={() => save("done")}
+              />
+              <Button
+                label="Save and next"
+                icon={Camera}
+                className="shrink grow-2"
+                onPress={() => save("next")}
+              />
+            </View>
+          ) : (
+            <Button label="Done" onPress={() => save("done")} />
+          )}
+        </>
+      }
+    >
+      {form.item?.status === "returned" && (
+        <Banner title="Editing returned work opens it again" message="Send it again afterwards." />
+      )}
+      <EditorPhotos intake={intake} params={params} />
+      <ItemFields ref={fields} project={project} form={form} />
+    </FormScreen>
+  )
+}
