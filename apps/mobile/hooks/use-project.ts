@@ -60,6 +60,7 @@ export function useProject(id: string): Opening {
 async function open(project: ProjectRef): Promise<true> {
   const { store, id } = project
   await store.open(id)
-  if (store.synced && !store.summary(id)?.keep) await keepPhotos(project, "thumbnails")
+  const summary = store.summary(id)
+  if (store.synced && !summary?.keep && !summary?.removed) await keepPhotos(project, "thumbnails")
   return true
 }

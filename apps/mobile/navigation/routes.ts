@@ -1,5 +1,5 @@
 import type { Link } from "@fixvouch/api"
-import type { LinkChoices, Photo, PlanLimit, Project, ProjectInput } from "@fixvouch/domain"
+import type { LinkChoices, Photo, PlanLimit, ProjectInput } from "@fixvouch/domain"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { Carried } from "@/store/draft-actions"
 import type { Owner } from "@/store/new-rows"
@@ -19,9 +19,10 @@ export interface CaptureParams {
 /** Every screen with its params. They are plain data, so that a pending action can store them. */
 export type Routes = {
   Projects: undefined
-  NewProject: { owner: Pick<Project, "ownerType" | "ownerId">; typed?: ProjectInput }
+  NewProject: { owner: Owner; typed?: ProjectInput }
   EditProject: { projectId: string }
-  Project: { projectId: string }
+  /** `restoreIds` are deleted items whose restoring the paywall interrupted. */
+  Project: { projectId: string; restoreIds?: string[] }
 
   /** `closing` takes the after photo of work that is closed on site. */
   Camera: CaptureParams & { closing?: boolean }
@@ -39,7 +40,8 @@ export type Routes = {
   Review: { projectId: string; itemId?: string }
   /** `shown` is the place of the picture that each side starts on. */
   Compare: { projectId: string; submissionId: string; shown: Record<Photo["kind"], number> }
-  CopyToAccount: { projectId: string; start?: boolean }
+  /** `start` carries on after signing in or paying. Only "another" makes a second copy. */
+  CopyToAccount: { projectId: string; start?: "once" | "another" }
   Sync: undefined
 
   Report: { projectId: string }

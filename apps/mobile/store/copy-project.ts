@@ -5,6 +5,15 @@ import { imageOf } from "./photo-folder"
 import type { ProjectRef, RecordStore } from "./record-store"
 import type { PhotoRow, Row } from "./rows"
 import { type DevicePhoto, shownRecord } from "./shown"
+import type { ProjectSummary } from "./summary"
+
+/** The latest copy of a project that has not been deleted. */
+export function findCopy(summaries: ProjectSummary[], sourceId: string) {
+  return summaries
+    .filter(({ copiedFrom, project }) => copiedFrom === sourceId && !project.deletedAt)
+    .sort((a, b) => Date.parse(a.project.createdAt) - Date.parse(b.project.createdAt))
+    .findLast(({ removed }) => !removed)
+}
 
 /**
  * Copies a project and its files into another area under new ids, and returns the copy's id. The

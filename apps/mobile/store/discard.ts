@@ -1,5 +1,6 @@
+import { withEdit } from "./edits"
 import type { ProjectRef } from "./record-store"
-import { isEditable, type Row } from "./rows"
+import { isEditable, type PhotoRow, type Row } from "./rows"
 import { isDraft, unsentOf } from "./unsent"
 
 /** Removes the rows that the server never had, and returns the others to the server's copy. */
@@ -18,9 +19,20 @@ export function withoutUnsent(rows: Row[]) {
 /** Gives up a draft, or a record's unsent edits. A new item takes its photos with it. */
 export function discardUnsent({ store, id }: ProjectRef, recordIds: string[]): Promise<void> {
   return store.update(id, (rows) => {
-    const chosen = withoutUnsent(recordIds.flatMap((recordId) => rows.get(recordId) ?? []))
+    const named = recordIds.flatMap((recordId) => rows.get(recordId) ?? [])
+    const deletedAt = store.now().toISOString()
+    const deleted = named.filter(isAwaitedPhoto).map((row) => withEdit(store, row, { deletedAt }))
+    const chosen = withoutUnsent(named.filter((row) => !isAwaitedPhoto(row)))
     const gone = new Set(chosen.remove)
     const orphans = rows.lists().photos.filter((photo) => gone.has(photo.itemId))
-    return { put: chosen.put, remove: [...gone, ...orphans.map((photo) => photo.id)] }
+    return {
+      put: [...chosen.put, ...deleted],
+      remove: [...gone, ...orphans.map((photo) => photo.id)],
+    }
   })
+}
+
+/** The server has its record and not its file. Unless it is deleted, it stays a placeholder. */
+function isAwaitedPhoto(row: Row): row is PhotoRow {
+  return row.type === "photo" && row.record.version > 0 && !row.record.remoteKey && !row.refusal
 }

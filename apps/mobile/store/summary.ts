@@ -45,6 +45,12 @@ export function holdsUnsentWork({ unsent }: ProjectSummary): boolean {
   return Object.values(unsent).some((count) => count > 0)
 }
 
+/** A draft is not for sending, so it counts only once its project can no longer be opened. */
+export function awaitsSync({ unsent, removed, project }: ProjectSummary): boolean {
+  const strandedDrafts = removed || project.deletedAt ? unsent.drafts : 0
+  return unsent.waiting + unsent.failed + unsent.refused + strandedDrafts > 0
+}
+
 /** The summary after some rows have replaced others. */
 export function recount(
   summary: ProjectSummary,

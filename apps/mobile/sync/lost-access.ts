@@ -1,5 +1,6 @@
 import type { Problem } from "@fixvouch/api"
-import type { ProjectRef } from "../store/record-store"
+import { copyProject } from "../store/copy-project"
+import type { ProjectRef, RecordStore } from "../store/record-store"
 import { isEditable } from "../store/rows"
 import { holdsUnsentWork } from "../store/summary"
 import { isDraft } from "../store/unsent"
@@ -26,4 +27,11 @@ export async function leaveProject({ store, id }: ProjectRef): Promise<void> {
     }
   })
   await store.read(id, (rows) => store.photos.keepOnlyNamed(id, rows.lists()))
+}
+
+/** Moves her own unsent work to the guest area. No plan limit stands between her and her work. */
+export async function keepAsGuestProject(project: ProjectRef, guest: RecordStore): Promise<void> {
+  await leaveProject(project)
+  await copyProject(project, guest, { ownerType: "guest", ownerId: null, role: "owner" })
+  await project.store.removeProject(project.id)
 }

@@ -27,8 +27,9 @@ export class Sync {
 
   /** One round: pushes and pulls every project's records and reads the account. It can reject. */
   readonly records = oneAtATime(() => this.round())
+  /** Fetches the photos that projects are set to keep. It can reject. */
+  readonly download = oneAtATime(() => this.downloads.run())
   private readonly upload = oneAtATime(() => this.uploads.run())
-  private readonly download = oneAtATime(() => this.downloads.run())
 
   constructor(
     private readonly store: RecordStore,
@@ -49,28 +50,34 @@ export class Sync {
   async sendAll(): Promise<void> {
     this.uploads.forgetBackoff()
     this.lastTried.clear()
-    await this.send()
+    await this.records()
+    await this.upload()
+    // Even if this run sent no file, one that was under way may have.
+    await this.records()
   }
 
   /** Sends what is due and fetches the photos to keep. A failure shows in `state` only. */
   async inBackground(): Promise<void> {
     try {
-      await this.send()
+      await this.records()
+      // The second round tells the server which record each uploaded file belongs to.
+      if ((await this.upload()) > 0) await this.records()
+      await this.downloads.fetchLogos(this.state.getState().account)
       await this.download()
     } catch (error) {
       this.state.setState({ problem: problemOf(error) })
     }
   }
 
+  /** Takes the account from a call that answered with it. */
+  setAccount(account: Account): void {
+    const isSame = JSON.stringify(account) === JSON.stringify(this.state.getState().account)
+    if (!isSame) this.state.setState({ account })
+  }
+
   /** Nothing more is started. */
   stop(): void {
     this.stopper.abort()
-  }
-
-  private async send(): Promise<void> {
-    await this.records()
-    // The second round tells the server which record each uploaded file belongs to.
-    if ((await this.upload()) > 0) await this.records()
   }
 
   private async round(): Promise<void> {
@@ -119,10 +126,10 @@ export class Sync {
   }
 
   private async readOverview() {
+    const known = this.state.getState().account
     const overview = await this.api.call(endpoints.getOverview, {})
-    const { account } = overview
-    const isSame = JSON.stringify(account) === JSON.stringify(this.state.getState().account)
-    if (!isSame) this.state.setState({ account })
+    // An account that was set meanwhile, as after a purchase, may be the newer of the two.
+    if (this.state.getState().account === known) this.setAccount(overview.account)
     return overview
   }
 }

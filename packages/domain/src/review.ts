@@ -1,5 +1,6 @@
 // What a reviewer has to know besides the evidence, on the phone and in the portal alike.
-import type { Item, Submission } from "./records"
+import { isLive, type LinkState } from "./links"
+import type { Contractor, Item, Submission } from "./records"
 
 export const COMMON_RETURN_REASONS = [
   "Not finished",
@@ -28,4 +29,13 @@ export function earlierReturns(current: Submission, submissions: Submission[]): 
 export function alreadyDecided(who: string, made: Pick<Submission, "decision" | "reason">): string {
   const ending = made.reason ? `: “${made.reason}”` : "."
   return `${who} already ${made.decision} this work${ending}`
+}
+
+/** Whether an e-mail tells the link's contractor of returned work, with a way to submit it again. */
+export function hearsOfReturns(
+  link: { contractorId: string; state: LinkState },
+  contractors: Contractor[],
+): boolean {
+  const contractor = contractors.find(({ id }) => id === link.contractorId)
+  return isLive(link.state) && Boolean(contractor?.contactEmail) && !contractor?.deletedAt
 }

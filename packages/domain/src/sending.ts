@@ -7,6 +7,14 @@ import type { Item, Photo } from "./records"
 import { allows } from "./status"
 import { countOf, type Tone } from "./vocabulary"
 
+/** What the sender of a link chooses. */
+export interface LinkChoices {
+  contractorId: string
+  itemIds: string[]
+  days: LinkDays
+  pin: string | null
+}
+
 export const DEFAULT_LINK_DAYS: LinkDays = 7
 
 export const LINK_STATE_TONES: Record<LinkState, Tone> = {

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { alreadyDecided, earlierReturns, isEditedSince } from "../src"
+import { alreadyDecided, earlierReturns, hearsOfReturns, isEditedSince } from "../src"
 
 const snapshot = { description: "Cracked tile", location: "Bathroom", notes: null, photos: [] }
 
@@ -28,4 +28,13 @@ test("whoever decides second is told who decided what, and why", () => {
   expect(alreadyDecided("Ann", { decision: "returned", reason: "Not finished" })).toBe(
     "Ann already returned this work: “Not finished”",
   )
+})
+
+test.each([
+  ["active", "novak@example.com", true],
+  ["active", null, false],
+  ["expired", "novak@example.com", false],
+])("on a link that is %s, with the address %s, he hears of returns: %s", (state, email, hears) => {
+  const contractors = [{ id: "novak", contactEmail: email, deletedAt: null }]
+  expect(hearsOfReturns({ contractorId: "novak", state }, contractors)).toBe(hears)
 })

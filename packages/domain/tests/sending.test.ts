@@ -1,6 +1,5 @@
 import { expect, test } from "vitest"
 import {
-  blankItem,
   blankPhoto,
   extensionsOf,
   itemsAwaiting,
@@ -9,13 +8,12 @@ import {
   STATUSES,
   stuckPhotosWarning,
 } from "../src"
+import { sampleItem } from "./sample-item"
 
 const NOW = "2027-03-01T12:00:00.000Z"
 
-function item(number, values = {}) {
-  const fixed = { id: `item-${number}`, projectId: "p", number, reference: null, createdBy: null }
-  return { ...blankItem(fixed, NOW), description: "Cracked tile", contractorId: "novak", ...values }
-}
+const item = (number, values = {}) =>
+  sampleItem({ id: `item-${number}`, number, contractorId: "novak", ...values })
 
 function photo(number, values = {}) {
   const fixed = { id: `photo-${number}`, itemId: `item-${number}`, width: 4, height: 3 }

@@ -1,0 +1,27 @@
+// A link shows what the server has, so the items' unsent work goes up before they are put on one.
+import { hasCode } from "@fixvouch/api"
+import type { ProjectRef } from "../store/record-store"
+import type { Sync } from "./sync"
+
+/** Rejects, naming the item, if the server still lacks something that its text should say. */
+export async function sendItemRecords(sync: Sync, project: ProjectRef, itemIds: Set<string>) {
+  await sync.records().catch(rethrowIfCutOff)
+
+  const { items, unsent } = await project.store.read(project.id, (rows) => rows.lists())
+  const held = unsent.find(({ id }) => itemIds.has(id))
+  const item = held && items.find(({ id }) => id === held.id)
+  if (!item) return
+  throw new Error(`Item #${item.number} has changes that could not be sent. Open Sync to see why.`)
+}
+
+/** A photo that cannot go stays marked, for the sender to decide about. */
+export async function sendItemPhotos(sync: Sync, project: ProjectRef, itemIds: Set<string>) {
+  const { unsent } = await project.store.read(project.id, (rows) => rows.lists())
+  const hasUnsent = unsent.some(({ itemId }) => itemId && itemIds.has(itemId))
+  if (hasUnsent) await sync.sendAll().catch(rethrowIfCutOff)
+}
+
+/** A round also fails for a fault in another project, which must not hold up this one. */
+export function rethrowIfCutOff(error: unknown): void {
+  if (hasCode(error, "offline", "signed_out", "account_deleted")) throw error
+}
