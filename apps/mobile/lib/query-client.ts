@@ -11,7 +11,7 @@ focusManager.setEventListener((setFocused) => {
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: "always", retry: false },
+      queries: { networkMode: "always", gcTime: 0, retry: false },
       mutations: { networkMode: "always", gcTime: 0, onError: notify.error },
     },
   })

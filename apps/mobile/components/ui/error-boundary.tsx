@@ -1,26 +1,35 @@
 import { TriangleAlert } from "lucide-react-native"
 import { Component, type PropsWithChildren } from "react"
 import { View } from "react-native"
+import { messageOf } from "@/lib/notify"
 import { EmptyState } from "./empty-state"
+import { Text } from "./text"
 
-/** Catches a screen that fails to draw, and offers to start again from the project list. */
-export class ErrorBoundary extends Component<PropsWithChildren, { failed: boolean }> {
-  override state = { failed: false }
+interface State {
+  reason: string | null
+}
 
-  static getDerivedStateFromError() {
-    return { failed: true }
+/** Catches a start or a screen that fails, and offers to start again from the project list. */
+export class ErrorBoundary extends Component<PropsWithChildren, State> {
+  override state: State = { reason: null }
+
+  static getDerivedStateFromError(error: unknown): State {
+    return { reason: messageOf(error) }
   }
 
   override render() {
-    if (!this.state.failed) return this.props.children
+    if (this.state.reason === null) return this.props.children
     return (
-      <View className="flex-1 bg-background">
+      <View className="flex-1 bg-background py-16">
         <EmptyState
           icon={TriangleAlert}
           title="Something went wrong"
           message="Everything you saved is still on this phone."
-          action={{ label: "Start again", onPress: () => this.setState({ failed: false }) }}
+          action={{ label: "Start again", onPress: () => this.setState({ reason: null }) }}
         />
+        <Text variant="muted" selectable numberOfLines={4} className="px-8 text-center">
+          {this.state.reason}
+        </Text>
       </View>
     )
   }

@@ -4,7 +4,8 @@ import { haptics } from "@/lib/haptics"
 import { Text } from "./text"
 
 interface PillTabsProps<Value> {
-  options: readonly { value: Value; label: string }[]
+  /** `name` is for screen readers, where the label had to be shortened. */
+  options: readonly { value: Value; label: string; name?: string }[]
   value: Value
   onChange: (value: Value) => void
 }
@@ -19,6 +20,7 @@ export function PillTabs<Value>({ options, value, onChange }: PillTabsProps<Valu
           <Pressable
             key={option.label}
             role="tab"
+            aria-label={option.name}
             aria-selected={selected}
             className="min-h-12 shrink grow p-1"
             onPress={() => {

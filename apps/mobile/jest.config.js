@@ -1,0 +1,36 @@
+// These ship JSX, TypeScript or ES modules.
+const UNCOMPILED = [
+  "@?react-native",
+  "@react-navigation",
+  "@?expo",
+  "@gorhom",
+  "@rn-primitives",
+  "@shopify",
+  "uniwind",
+  "p-limit",
+  "p-timeout",
+  "yocto-queue",
+  "standard-navigation",
+]
+
+function project(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/tests/**/*.test.ts?(x)"],
+    testEnvironment: "<rootDir>/tests/support/environment.mjs",
+    resolver: "react-native-worklets/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/native-modules.ts"],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+      "^lucide-react-native$": require.resolve("lucide-react-native"),
+      // The preset's XHR sends nothing, so the tests reach the server through axios's Node build.
+      "^axios$": require.resolve("axios"),
+    },
+  }
+}
+
+module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 }

@@ -1,0 +1,7 @@
+export * from "../../../backend/tests/support/changes"
+export * from "../../../backend/tests/support/companies"
+export * from "../../../backend/tests/support/contractor"
+export * from "../../../backend/tests/support/images"
+export * from "../../../backend/tests/support/sent-work"
+export * from "../../../backend/tests/support/test-server"
+export * from "../../../backend/tests/support/users"

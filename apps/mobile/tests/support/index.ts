@@ -1,0 +1,8 @@
+export { camera } from "./camera"
+export * from "./app-store"
+export * from "./launch-app"
+export * from "./records"
+export * from "./second-device"
+export * from "./server"
+export * from "./sign-in"
+export * from "./user"

@@ -1,0 +1,1 @@
+@import "../apps/mobile/global.css";

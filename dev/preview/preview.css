@@ -1,0 +1,13 @@
+/* Text fields as a phone draws them: in the page's font, with no focus ring or resize handle. */
+input,
+textarea {
+  font-family: -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+  outline: none;
+  resize: none;
+}
+
+/* A covered screen keeps its size. With `display: none` its list would draw rows without end. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
