@@ -13,6 +13,12 @@ export function useSession(): Session | null {
   return useStore(useDevice().state, (state) => state.session)
 }
 
+/** For an action that is offered only to someone who is signed in. */
+export function requireSession(session: Session | null): Session {
+  if (!session) throw new Error("Sign in to carry on.")
+  return session
+}
+
 /** Part of some state that exists only while someone is signed in. */
 export function useSessionState<State, T>(
   state: Readable<State> | undefined,

@@ -9,6 +9,7 @@ import type { RecordStorage } from "../store/record-storage"
 import { RecordStore } from "../store/record-store"
 import { withSecondCopy } from "../store/second-copy"
 import { Sync } from "../sync/sync"
+import { forwardReceipts } from "./forward-receipts"
 import { forgetAccount, recallAccount, rememberAccount } from "./remembered-account"
 import { startSyncTriggers } from "./sync-triggers"
 
@@ -101,9 +102,11 @@ export class Device {
       if (state.problem?.code === "account_deleted") void this.eraseAccount()
       else if (state.account !== previous.account) void rememberAccount(state.account)
     })
+    const stopReceipts = forwardReceipts(services.billing, { api, sync })
     const stopTriggers = startSyncTriggers(sync, store)
     this.stopWatching = () => {
       unsubscribe()
+      stopReceipts()
       stopTriggers()
     }
     this.state.setState({ session: { userId, api, store, sync } })
