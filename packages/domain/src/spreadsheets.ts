@@ -30,8 +30,6 @@ export const IMPORT_FIELD_LABELS: Record<ImportField, string> = {
   notes: "Notes",
 }
 
-export const NO_LOCATION = "Unspecified"
-
 export const DATE_ORDERS = ["day-first", "month-first"] as const
 export type DateOrder = (typeof DATE_ORDERS)[number]
 
@@ -49,7 +47,7 @@ export const importChoicesSchema = z.object({
   /** By column letter. Null leaves the column out. */
   fields: z.record(z.string(), field).optional(),
   dateOrder: dateOrder.optional(),
-  /** For lists that name a room once, or in a merged cell, above all of its rows. */
+  /** For lists that name a room once, in the first of its rows. */
   repeatLocations: z.boolean().optional(),
 })
 export type ImportChoices = z.infer<typeof importChoicesSchema>
@@ -84,6 +82,8 @@ export const sheetReadingSchema = z.object({
   ),
   /** Null where no due date depends on the order of day and month. */
   dates: z.object({ order: dateOrder.nullable(), example: z.string() }).nullable(),
+  /** How many rows `repeatLocations` fills in. */
+  repeatableCount: z.number(),
   /** Nothing is imported until the choices answer these. */
   questions: z.array(
     z.object({ about: z.enum(["sheet", "fields", "dateOrder"]), message: z.string() }),

@@ -19,6 +19,7 @@ const VALUES_LOOKED_AT = 30
 const UNKNOWN = { field: null, rank: 1000 }
 
 export const ITEM_NUMBER = /^#?([a-z]{1,4}[-.]?)?\d[\d.\-/]*[a-z]?$/i
+const MEASURE = /^(ea|each|nr|no|item|count|pcs?|ls|l?m[23²³]?|[sl]f|(sq )?ft)\.?$/i
 const DRAWING = /^(page label|plan|sheet|drawing)( name)?$/
 const MARKUP_TOOL =
   /^(arrow|callout|cloud\+?|ellipse|highlight|line|note|pen|poly(gon|line)|rectangle|stamp|text( box)?)$/i
@@ -49,10 +50,18 @@ function columnAt(index: number, heading: string, rows: Row[]): Column {
     if (cell && found.add(cell).size === VALUES_LOOKED_AT) break
   }
   const values = [...found]
-  const { field, rank } = meaningOf(heading) ?? UNKNOWN
-  const numbered = mayBeNumbered(heading) && areMostly(values, ITEM_NUMBER)
-  const letter = columnLetter(index)
-  return { index, letter, heading, values, rank, field: numbered ? "reference" : field }
+  const column = {
+    index,
+    letter: columnLetter(index),
+    heading,
+    values,
+    ...(meaningOf(heading) ?? UNKNOWN),
+  }
+  if (mayBeNumbered(heading) && areMostly(values, ITEM_NUMBER))
+    return { ...column, field: "reference" }
+  // Beside a quantity, Unit is no flat.
+  if (wordsOf(heading) === "unit" && areMostly(values, MEASURE)) return { ...column, ...UNKNOWN }
+  return column
 }
 
 /**

@@ -1,4 +1,3 @@
-import { NO_LOCATION } from "@fixvouch/domain"
 import type { Row } from "./sheet"
 import type { Cell, Table } from "./table"
 import { isPlaceholder, wordsOf } from "./words"
@@ -13,7 +12,7 @@ export function readLocation(cells: Cell[]): string {
     .filter((place) => !isPlaceholder(place))
   // Some exports give the whole path in one column and its last place again in another.
   const path = places.filter((place, index) => place !== places[index - 1] || /^\d+$/.test(place))
-  return path.join(" > ") || NO_LOCATION
+  return path.join(" > ") || "Unspecified"
 }
 
 /** Away from its heading, "2 > 14" says nothing, and "Level 2 > Room 14" does. */
@@ -23,7 +22,7 @@ function named({ heading, text }: Cell): string {
   return kind ? `${kind.charAt(0).toUpperCase()}${kind.slice(1)} ${text}` : text
 }
 
-/** The rows, with the places that one leaves blank before its first taken from the row above. */
+/** A row that leaves its outer places blank gets them from the row above. The others are kept. */
 export function withRepeatedLocations({ rows, columns }: Table): Row[] {
   const places = columns.filter(({ field }) => field === "location")
   let above: string[] = []
@@ -34,6 +33,6 @@ export function withRepeatedLocations({ rows, columns }: Table): Row[] {
       cells[index] = above[index] ?? ""
     }
     above = cells
-    return { ...row, cells }
+    return places.some(({ index }) => cells[index] && !row.cells[index]) ? { ...row, cells } : row
   })
 }

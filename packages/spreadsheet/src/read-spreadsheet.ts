@@ -31,7 +31,8 @@ export async function readSpreadsheet(
 
   const table = tableOf(list.table.sheet, choices)
   if (table.rows.length > MAX_IMPORT_ROWS) throw tooManyRows()
-  const rows = choices.repeatLocations ? withRepeatedLocations(table) : table.rows
+  const repeated = withRepeatedLocations(table)
+  const rows = choices.repeatLocations ? repeated : table.rows
   const found = orderOf(rows.map((row) => textOf(table, row, "dueDate")))
   const dates = found && { ...found, order: choices.dateOrder ?? found.order }
 
@@ -40,6 +41,7 @@ export async function readSpreadsheet(
     sheet: list.index,
     ...layoutOf(table),
     dates,
+    repeatableCount: repeated.filter((row, index) => row !== table.rows[index]).length,
     questions: questionsAbout(table, choices.sheet === undefined ? likeliest : [], dates),
     ...readItems({ ...table, rows }, dates?.order ?? "day-first"),
   }

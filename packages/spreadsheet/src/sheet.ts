@@ -6,10 +6,18 @@ export interface Row {
   cells: string[]
 }
 
+/** A cell that reaches over several rows. */
+export interface Merge {
+  column: number
+  firstRow: number
+  lastRow: number
+}
+
 /** A sheet's rows as trimmed text, without the empty ones. */
 export interface Sheet {
   name: string
   rows: Row[]
+  merges: Merge[]
 }
 
 /** The header is looked for among this many rows. */
@@ -52,4 +60,8 @@ export function rowOf(number: number, values: string[]): Row | undefined {
 export function columnLetter(index: number): string {
   const last = String.fromCharCode(65 + (index % 26))
   return index < 26 ? last : columnLetter(Math.floor(index / 26) - 1) + last
+}
+
+export function columnIndex(letters: string): number {
+  return letters.split("").reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0) - 1
 }

@@ -1,7 +1,7 @@
-import type { ImportChoices, ImportField } from "@fixvouch/domain"
+import { groupBy, type ImportChoices, type ImportField } from "@fixvouch/domain"
 import { type Column, ITEM_NUMBER, mapColumns } from "./columns"
 import { findHeader, type Header, headerAt } from "./header"
-import type { Row, Sheet } from "./sheet"
+import type { Merge, Row, Sheet } from "./sheet"
 
 /** The list within a sheet. */
 export interface Table {
@@ -17,7 +17,25 @@ export function tableOf(sheet: Sheet, { headerRow, fields }: ImportChoices = {})
   const isHeader = ({ cells }: Row) => cells.every((cell, index) => cell === header.cells[index])
   const rows = sheet.rows.filter((row) => row.number > header.number && !isHeader(row))
   const columns = mapColumns(header.cells, rows, fields)
-  return { sheet, header, columns, rows: rows.filter((row) => !isOnlyNumbered(row, columns)) }
+  const filled = rows.filter((row) => !isOnlyNumbered(row, columns))
+  return { sheet, header, columns, rows: withMergedCells(filled, columns, sheet.merges) }
+}
+
+/** A merged room or contractor belongs to each of its rows. A merged description is one item. */
+function withMergedCells(rows: Row[], columns: Column[], merges: Merge[]): Row[] {
+  const copies = rows.map((row) => ({ ...row, cells: [...row.cells] }))
+  const byColumn = groupBy(merges, ({ column }) => column)
+  for (const { index, field } of columns) {
+    const inColumn = byColumn.get(index)
+    if (!inColumn || field === "description") continue
+    const lastRows = new Map(inColumn.map(({ firstRow, lastRow }) => [firstRow, lastRow]))
+    let merged = { text: "", lastRow: 0 }
+    for (const { number, cells } of copies) {
+      if (number <= merged.lastRow) cells[index] = merged.text
+      else merged = { text: cells[index] ?? "", lastRow: lastRows.get(number) ?? 0 }
+    }
+  }
+  return copies
 }
 
 /** Templates number their rows in advance. */

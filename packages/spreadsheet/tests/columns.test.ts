@@ -53,6 +53,7 @@ describe("the location", () => {
     ["names a place once", "Location Path,Location", "East>Hall,Hall", "East > Hall"],
     ["is not Bluebeam's measured area", "Page Label,Space,Area", "A101,Hall,12 sf", "Hall"],
     ["is the drawing where nothing else says", "Page Label,Author", "A101,Ana", "A101"],
+    ["is not a unit of measure", "Room,Qty,Unit", "Hall,4,m²", "Hall"],
     ["is Unspecified for a dash", "Room", "-", "Unspecified"],
   ])("%s", async (_, headings, cells, location) => {
     expect(await itemOf(`Subject,${headings}`, `Fix,${cells}`)).toMatchObject({ location })

@@ -59,7 +59,7 @@ describe.each(EXPORT_FORMATS)("an export as %s imports back unchanged", (format)
     ["accepted work", { status: "accepted" }],
   ])("with %s", (_, values) => expectRoundTrip(values))
 
-  test("with any text, priority and due date", { timeout: 60_000 }, async () => {
+  test("with any text, priority and due date", async () => {
     const unit = fc.oneof(
       fc.constantFrom(",", ";", "\t", "\n", '"', "'", "=", "<", "&", "_x000A_"),
       fc.string({ unit: "grapheme", maxLength: 2 }),

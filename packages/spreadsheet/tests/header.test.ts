@@ -66,6 +66,17 @@ describe("a workbook", () => {
     expect(reading).toMatchObject({ sheet: 1, questions: [] })
   })
 
+  test("gives a merged cell to each of its rows, and to no other", async () => {
+    const List = [
+      ["Room", "Snag"],
+      [{ value: "Hall", rowSpan: 2 }, "Fix"],
+      [null, "Seal"],
+      [null, "Paint"],
+    ]
+    const { items } = await readSpreadsheet(await workbook({ Help: [["Read me"]], List }))
+    expect(items.map((item) => item.location)).toEqual(["Hall", "Hall", "Unspecified"])
+  })
+
   test("gives numbers as Excel shows them", async () => {
     const List = [
       ["No.", "Snag"],

@@ -16,7 +16,7 @@ async function workbookClaiming(size) {
   return bytes
 }
 
-test("20,000 rows are read", { timeout: 30_000 }, async () => {
+test("20,000 rows are read", async () => {
   expect((await readCsv(snags(20_000))).items).toHaveLength(20_000)
 })
 
@@ -68,4 +68,12 @@ test.each([
   ["This file can't be read.", "\x89PNG\r\n\x1A\n\0\0\0\rIHDR\0\0\0\x01\0\0\0\x01"],
 ])("another kind of file is named: %s", async (message, content) => {
   await expect(readSpreadsheet(Buffer.from(content, "latin1"))).rejects.toThrow(message)
+})
+
+test("a small workbook that shows one long text in thousands of cells is refused", async () => {
+  const parts = unzipSync(await workbook({ List: Array(3000).fill(["Fix"]) }))
+  const texts = strFromU8(parts["xl/sharedStrings.xml"]).replace("Fix", "x".repeat(30_000))
+  const bytes = Buffer.from(zipSync({ ...parts, "xl/sharedStrings.xml": strToU8(texts) }))
+
+  await expect(readSpreadsheet(bytes)).rejects.toThrow(TOO_MUCH)
 })

@@ -5,7 +5,6 @@ import {
   blankContractor,
   blankItem,
   type Contractor,
-  NO_LOCATION,
   type SheetItem,
 } from "@fixvouch/domain"
 import { readSpreadsheet, SheetError } from "@fixvouch/spreadsheet"
@@ -41,7 +40,6 @@ export async function previewImport({ db }: Caller, input: ImportInput, file: Bu
     itemCount: rows.length,
     skippedCount: items.length - rows.length,
     firstItems: rows.slice(0, PREVIEW_ITEMS),
-    unlocatedCount: items.filter(({ location }) => location === NO_LOCATION).length,
   }
 }
 
@@ -100,11 +98,19 @@ async function addItems(write: ProjectWrite, rows: SheetItem[], contractors: Con
   const createdAt = write.now.toISOString()
   const origin = { projectId: write.project.id, createdBy: write.actorId }
 
-  const items = rows.map(({ row: _, reference, contractor, status, ...values }, index) => {
-    const fixed = { id: randomUUID(), number: highest + index + 1, reference, ...origin }
-    const contractorId = contractor && findContractor(contractor)
-    const item = { ...blankItem(fixed, createdAt), ...values, contractorId, imported: true }
-    return status === "accepted" ? advance(item, "close") : item
+  const items = rows.map((row, index) => {
+    const fixed = { id: randomUUID(), number: highest + index + 1, reference: row.reference }
+    const item = {
+      ...blankItem({ ...fixed, ...origin }, createdAt),
+      description: row.description,
+      location: row.location,
+      priority: row.priority,
+      contractorId: row.contractor && findContractor(row.contractor),
+      dueDate: row.dueDate,
+      notes: row.notes,
+      imported: true,
+    }
+    return row.status === "accepted" ? advance(item, "close") : item
   })
   await saveItems(write, items.map(withEmptyLog))
 }

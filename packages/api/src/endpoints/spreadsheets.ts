@@ -27,7 +27,6 @@ export const previewImport = endpoint({
     itemCount: z.number(),
     skippedCount: z.number(),
     firstItems: z.array(sheetItemSchema),
-    unlocatedCount: z.number(),
     existingRows: z.array(z.number()),
     newContractors: z.array(z.string()),
   }),

@@ -22,6 +22,6 @@ export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
     case PDF:
       throw new SheetError("invalid", "This is a PDF. Export the list as XLSX or CSV instead.")
     default:
-      return [{ name: "", rows: readDelimited(bytes) }]
+      return [{ name: "", rows: readDelimited(bytes), merges: [] }]
   }
 }

@@ -4,10 +4,12 @@ import { zipSync } from "fflate"
 import readExcelFile from "read-excel-file/universal"
 import { type Entry, fromBufferPromise } from "yauzl"
 import { rowOf, type Sheet, SheetError, tooManyCells } from "../sheet"
+import { mergesOf } from "./merged-cells"
 import { checkExtent } from "./workbook-extent"
 
 const MAX_UNPACKED_BYTES = 64 * 1024 * 1024
 const MAX_PARTS = 5000
+const MAX_SHEETS = 500
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   try {
@@ -15,8 +17,11 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     checkExtent(Object.values(parts))
     // The reader has no limits of its own, so it gets only what has been checked.
     const sheets = await readExcelFile(zipSync(parts, { level: 0 }))
-    return sheets.map(({ sheet, data }) => ({
+    checkContent(sheets)
+    const merges = mergesOf(parts)
+    return sheets.map(({ sheet, data }, position) => ({
       name: sheet,
+      merges: merges[position] ?? [],
       rows: data.flatMap((cells, index) => rowOf(index + 1, cells.map(textOf)) ?? []),
     }))
   } catch (error) {
@@ -40,6 +45,16 @@ async function unpack(bytes: Buffer): Promise<Record<string, Buffer>> {
     parts[entry.fileName] = await buffer(await archive.openReadStreamPromise(entry))
   }
   return parts
+}
+
+/** A workbook stores a text once, however many cells show it, so its size says too little. */
+function checkContent(sheets: { data: unknown[][] }[]): void {
+  if (sheets.length > MAX_SHEETS) throw tooManyCells()
+  let size = 0
+  for (const { data } of sheets) {
+    for (const cell of data.flat()) size += typeof cell === "string" ? cell.length : 1
+    if (size > MAX_UNPACKED_BYTES) throw tooManyCells()
+  }
 }
 
 function textOf(cell: unknown): string {

@@ -1,6 +1,6 @@
 // The reader fills in every gap before a sheet's furthest cell. One stray value in the far corner
 // of a tiny workbook would become billions of cells, so the addresses are looked at first.
-import { MAX_CELLS, MAX_SHEET_ROWS, tooManyCells, tooManyRows } from "../sheet"
+import { columnIndex, MAX_CELLS, MAX_SHEET_ROWS, tooManyCells, tooManyRows } from "../sheet"
 
 const ROW_OR_CELL = /<(?:[^\s<>:]+:)?(?:row|c)\s[^<]*/g
 const ADDRESS = /\br=["']([A-Z]*)([^"']*)/
@@ -18,12 +18,8 @@ function cellsIn(xml: string): number {
     const [, letters, digits = ""] = ADDRESS.exec(tag) ?? []
     lastRow = Math.max(lastRow, Number(digits))
     if (!letters || tag.trimEnd().endsWith("/>")) continue
-    width = Math.max(width, columnNumber(letters))
+    width = Math.max(width, columnIndex(letters) + 1)
     if (filledRows.add(Number(digits)).size > MAX_SHEET_ROWS) throw tooManyRows()
   }
   return Math.max(lastRow, Math.max(0, ...filledRows) * width)
-}
-
-function columnNumber(letters: string): number {
-  return letters.split("").reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0)
 }
