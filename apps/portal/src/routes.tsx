@@ -3,6 +3,7 @@ import { Frame } from "./components/frame/frame"
 import { ProjectFrame } from "./components/frame/project-frame"
 import { ContractorsPage } from "./pages/contractors-page"
 import { CrashPage } from "./pages/crash-page"
+import { ImportPage } from "./pages/import-page"
 import { LinksPage } from "./pages/links-page"
 import { NotFoundPage } from "./pages/not-found-page"
 import { OverviewPage } from "./pages/overview-page"
@@ -14,6 +15,7 @@ import { ReviewPage } from "./pages/review-page"
 const PROJECT_PAGES = [
   { index: true, Component: OverviewPage },
   { path: "register", Component: RegisterPage },
+  { path: "import", Component: ImportPage },
   { path: "review", Component: ReviewPage },
   { path: "links", Component: LinksPage },
   { path: "contractors", Component: ContractorsPage },

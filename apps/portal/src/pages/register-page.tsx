@@ -4,6 +4,7 @@ import { useState } from "react"
 import { ItemPanel } from "@/components/items/item-panel"
 import { NewItemDialog } from "@/components/items/new-item-dialog"
 import { BulkBar } from "@/components/register/bulk-bar"
+import { ExportMenu } from "@/components/register/export-menu"
 import { FilterBar } from "@/components/register/filter-bar"
 import { RegisterTable } from "@/components/register/register-table"
 import { Button, EmptyState, LinkButton, Page } from "@/components/ui"
@@ -52,7 +53,16 @@ export function RegisterPage() {
   )
 
   return (
-    <Page title="Register" subtitle={countOf(items.length, "item")} actions={<>{waysToAdd}</>}>
+    <Page
+      title="Register"
+      subtitle={countOf(items.length, "item")}
+      actions={
+        <>
+          <ExportMenu filter={view.filter} count={items.length} />
+          {waysToAdd}
+        </>
+      }
+    >
       <div className="relative flex min-h-0 flex-1">
         <div className="@container relative flex min-w-0 flex-1 flex-col">
           <FilterBar view={view} onChangeView={changeView} />
