@@ -1,5 +1,5 @@
 import type { Mark, Photo } from "@fixvouch/domain"
-import { withEdit } from "./edits"
+import { withEdit, withoutFields } from "./edits"
 import { newPhotoRow } from "./new-rows"
 import type { ImageUris } from "./photo-folder"
 import type { ProjectRef, RecordStore } from "./record-store"
@@ -33,7 +33,8 @@ export function deletePhoto({ store, id }: ProjectRef, photoId: string): Promise
     const row = rows.require("photo", photoId)
     // No server has to hear of these, and removing the row frees their files.
     if (row.draft || !store.synced) return { remove: [photoId] }
-    return { put: [withEdit(store, row, { deletedAt: store.now().toISOString() })] }
+    const unmarked: PhotoRow = { ...row, edits: withoutFields(row.edits, ["markup"]) }
+    return { put: [withEdit(store, unmarked, { deletedAt: store.now().toISOString() })] }
   })
 }
 

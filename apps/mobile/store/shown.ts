@@ -34,8 +34,7 @@ function ownMarkupPath({ markupPath, markupKey }: PhotoRow, { markup }: Photo): 
 
 /** The path of the photo's next file that the server lacks. */
 export function nextUpload(row: PhotoRow, photo: Photo = shownRecord(row)): string | undefined {
-  if (photo.deletedAt) return undefined
-  if (row.localPath && !photo.remoteKey) return row.localPath
+  if (row.localPath && !photo.remoteKey && !photo.deletedAt) return row.localPath
   return photo.markup?.remoteKey === null ? row.markupPath : undefined
 }
 
