@@ -1,24 +1,29 @@
 import { endpoints } from "@fixvouch/api"
 import { expect, test } from "vitest"
-import { editOf } from "./support/changes"
-import { linkedProject, openLink } from "./support/contractor"
+import { editOf, newContractor, newItem } from "./support/changes"
+import { createCompany } from "./support/companies"
+import { openLink, sendLink } from "./support/contractor"
 import { signIn } from "./support/users"
 import { problemOf, serverForFile } from "./support/vitest"
 
 const server = await serverForFile()
 const user = await signIn(server)
 await server.makePro(user.email)
+const company = await createCompany(server, user)
 
 const ACCEPT = { decision: "accepted" }
 const RETURN = { decision: "returned", reason: "Grout is missing" }
 
 async function submittedWork() {
-  const sent = await linkedProject(user, { items: 1 })
-  const { projectId } = sent
+  const [contractor, item] = [newContractor(), newItem(1)]
+  const projectId = await company.createProject(contractor, item)
+  const sent = await sendLink(user, { projectId, contractorId: contractor.id, itemIds: [item.id] })
   const browser = await openLink(sent)
-  const submissionId = await browser.submit(sent.itemIds[0], { note: "Done" })
+  const submissionId = await browser.submit(item.id, { note: "Done" })
   return {
-    ...sent,
+    projectId,
+    linkId: sent.link.id,
+    item,
     browser,
     decide: (decision, by = user) =>
       by.api.call(endpoints.decideSubmission, { projectId, submissionId, ...decision }),
@@ -50,9 +55,9 @@ test("Acceptance 8: a returned item shows its reason on the same link", async ()
 })
 
 test("returned work can be submitted again, and the first round stays", async () => {
-  const { decide, browser, itemIds } = await submittedWork()
+  const { decide, browser, item } = await submittedWork()
   await decide(RETURN)
-  await browser.submit(itemIds[0], { note: "Grouted" })
+  await browser.submit(item.id, { note: "Grouted" })
   expect((await browser.items())[0]).toMatchObject({
     status: "awaiting_review",
     returnReason: null,
@@ -70,9 +75,9 @@ test("one's own decision, repeated after a lost reply, succeeds", async () => {
 })
 
 test("a late repeat of a return does not touch the next round", async () => {
-  const { decide, browser, itemIds, records } = await submittedWork()
+  const { decide, browser, item, records } = await submittedWork()
   await decide(RETURN)
-  await browser.submit(itemIds[0])
+  await browser.submit(item.id)
   await decide(RETURN)
   expect((await records()).items).toMatchObject([{ status: "awaiting_review" }])
 })
@@ -87,9 +92,9 @@ test("a decision cannot be changed", async () => {
 })
 
 test("an edit made offline before a return does not undo it", async () => {
-  const { decide, projectId, items, records } = await submittedWork()
+  const { decide, projectId, item, records } = await submittedWork()
   await decide(RETURN)
-  await user.push(projectId, editOf(items[0], { notes: "White" }, { at: Date.now() - 60_000 }))
+  await user.push(projectId, editOf(item, { notes: "White" }, { at: Date.now() - 60_000 }))
   expect((await records()).items).toMatchObject([{ status: "returned", notes: "White" }])
 })
 
@@ -100,7 +105,20 @@ test("work can still be accepted after its link is revoked", async () => {
   expect((await records()).items).toMatchObject([{ status: "accepted" }])
 })
 
-test("a stranger cannot decide", async () => {
+test("of two managers who decide at once, one wins and the other is told who did what", async () => {
+  const { decide, records } = await submittedWork()
+  const colleague = await company.add("manager")
+  const outcomes = await Promise.allSettled([decide(ACCEPT), decide(RETURN, colleague)])
+
+  const told = {
+    accepted: `${user.email} already accepted this work.`,
+    returned: `${colleague.email} already returned this work: “Grout is missing”`,
+  }
+  const { status } = (await records()).items[0]
+  expect(outcomes.flatMap((outcome) => outcome.reason?.message ?? [])).toEqual([told[status]])
+})
+
+test("a viewer cannot decide", async () => {
   const { decide } = await submittedWork()
-  expect((await problemOf(decide(ACCEPT, await signIn(server)))).code).toBe("forbidden")
+  expect((await problemOf(decide(ACCEPT, await company.add("viewer")))).code).toBe("forbidden")
 })

@@ -1,6 +1,11 @@
 import { ApiError, type endpoints, type Link } from "@fixvouch/api"
-import { INACTIVE_LINK_MESSAGE, isLive, type LinkDays, linkState } from "@fixvouch/domain"
-import { addHours } from "date-fns"
+import {
+  expiryAfter,
+  INACTIVE_LINK_MESSAGE,
+  isLive,
+  type LinkDays,
+  linkState,
+} from "@fixvouch/domain"
 import type { z } from "zod"
 import type { Caller } from "../context"
 import { requireOwnerRoom } from "../plans/require-room"
@@ -113,9 +118,4 @@ async function requireContractor(write: ProjectWrite, contractorId: string): Pro
   const [contractor] = await findContractors(write, [contractorId])
   if (contractor && !contractor.record.deletedAt) return
   throw new ApiError("invalid", "Contractor must be one of the project's.")
-}
-
-/** In hours, so that the server's time zone and its clock changes play no part. */
-function expiryAfter(now: Date, days: LinkDays): Date {
-  return addHours(now, days * 24)
 }

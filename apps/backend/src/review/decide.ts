@@ -1,5 +1,5 @@
 import { ApiError, type endpoints } from "@fixvouch/api"
-import { FORMER_MEMBER } from "@fixvouch/domain"
+import { alreadyDecided, FORMER_MEMBER } from "@fixvouch/domain"
 import type { z } from "zod"
 import type { Caller } from "../context"
 import { findItems } from "../projects/item-queries"
@@ -35,6 +35,5 @@ function requireRepeat(made: SubmissionState, userId: string, wanted: Decision):
   if (isOwn && made.decision === wanted.decision && made.reason === wanted.reason) return
 
   const who = isOwn ? "You" : (made.deciderName ?? FORMER_MEMBER)
-  const ending = made.reason ? `: “${made.reason}”` : "."
-  throw new ApiError("conflict", `${who} already ${made.decision} this work${ending}`)
+  throw new ApiError("conflict", alreadyDecided(who, made))
 }

@@ -21,15 +21,24 @@ export function Answer({ linkId, item }: AnswerProps) {
   const [declining, setDeclining] = useState(false)
   const draft = draftOf(item.id)
 
-  function send(...lines: string[]) {
+  function send(excuse?: string) {
     setDeclining(false)
-    submit(linkId, item, [...lines, draft?.note].filter(Boolean).join("\n"))
+    submit(linkId, item, [excuse, draft?.note].filter(Boolean).join("\n"))
   }
 
-  if (draft?.submission) return <Queued item={item} note={draft.submission.note} />
   if (declining) return <CannotDo onSubmit={send} onCancel={() => setDeclining(false)} />
   if (draft || item.uploads.length > 0) {
-    return <WorkForm item={item} onSubmit={() => send()} onDecline={() => setDeclining(true)} />
+    const queued = draft?.submission
+    return (
+      <Panel title={queued ? "Your answer" : "Completion photos"}>
+        <DraftPhotos item={item} removable={!queued} />
+        {queued ? (
+          <Queued item={item} note={queued.note} />
+        ) : (
+          <WorkForm item={item} onSubmit={() => send()} onDecline={() => setDeclining(true)} />
+        )}
+      </Panel>
+    )
   }
   return (
     <div class="buttons">
@@ -53,7 +62,8 @@ function WorkForm({ item, onSubmit, onDecline }: WorkFormProps) {
   const [preparing, setPreparing] = useState(false)
   const [asking, setAsking] = useState(false)
   const draft = draftOf(item.id)
-  const hasPhotos = photosOf(item).length > 0
+  const photos = photosOf(item)
+  const hasPhotos = photos.length > 0
   const isBlank = !hasPhotos && !preparing && !draft?.note && !draft?.removedIds.length
 
   async function add(files: File[]) {
@@ -63,10 +73,9 @@ function WorkForm({ item, onSubmit, onDecline }: WorkFormProps) {
   }
 
   return (
-    <Panel title="Completion photos">
-      <DraftPhotos item={item} removable />
+    <>
       {draft && <Refusals draft={draft} />}
-      {draft?.unsentIds[0] && <NotSentYet />}
+      {photos.some(({ key }) => !key) && <NotSentYet />}
       <PhotoButtons itemId={item.id} disabled={preparing} onPick={add} />
       {!hasPhotos && <p class="muted">Camera won't open? Open this link in your browser.</p>}
       <label class="field">
@@ -100,7 +109,7 @@ function WorkForm({ item, onSubmit, onDecline }: WorkFormProps) {
           </button>
         </div>
       )}
-    </Panel>
+    </>
   )
 }
 
@@ -111,16 +120,17 @@ interface QueuedProps {
 
 function Queued({ item, note }: QueuedProps) {
   return (
-    <Panel title={trouble.value ? "Your answer" : "Sending your answer…"}>
-      <DraftPhotos item={item} />
+    <>
       {note && <p class="text">{note}</p>}
       <NotSentYet />
-      {trouble.value && (
-        <button class="button" onClick={() => changeDraft(item.id, () => ({ submission: null }))}>
-          Change answer
-        </button>
-      )}
-    </Panel>
+      <button
+        class="button"
+        disabled={!trouble.value}
+        onClick={() => changeDraft(item.id, () => ({ submission: null }))}
+      >
+        {trouble.value ? "Change answer" : "Sending…"}
+      </button>
+    </>
   )
 }
 

@@ -6,11 +6,11 @@ import { removePhoto } from "../link/actions"
 import { photosOf } from "../link/drafts"
 import { readPhoto } from "../link/photo-files"
 import { uploading } from "../link/sending"
-import { Thumbnail } from "./photos"
+import { type PhotosProps, Thumbnail } from "./photos"
 
 interface DraftPhotosProps {
   item: VisitItem
-  removable?: boolean
+  removable: boolean
 }
 
 export function DraftPhotos({ item, removable }: DraftPhotosProps) {
@@ -20,11 +20,7 @@ export function DraftPhotos({ item, removable }: DraftPhotosProps) {
     <div class="photos">
       {photos.map(({ id, key }, index) => (
         <div key={id} class="draft-photo">
-          {key ? (
-            <Thumbnail photoKey={key} photos={photos} title={`New for #${item.number}`} />
-          ) : (
-            <UnsentPhoto id={id} />
-          )}
+          <DraftPhoto id={id} photoKey={key} photos={photos} title={`New for #${item.number}`} />
           {removable && (
             <button
               class="remove"
@@ -40,11 +36,12 @@ export function DraftPhotos({ item, removable }: DraftPhotosProps) {
   )
 }
 
-interface UnsentPhotoProps {
+interface DraftPhotoProps extends PhotosProps {
   id: string
+  photoKey: string | null
 }
 
-function UnsentPhoto({ id }: UnsentPhotoProps) {
+function DraftPhoto({ id, photoKey, ...others }: DraftPhotoProps) {
   const [url, setUrl] = useState<string>()
   useEffect(() => {
     const made = readPhoto(id).then((jpeg) => jpeg && URL.createObjectURL(jpeg))
@@ -52,6 +49,7 @@ function UnsentPhoto({ id }: UnsentPhotoProps) {
     return () => void made.then((address) => address && URL.revokeObjectURL(address))
   }, [id])
 
+  if (photoKey) return <Thumbnail {...others} photoKey={photoKey} localUrl={url} />
   return (
     <div class="tile">
       {url && <img src={url} alt="" />}

@@ -1,9 +1,10 @@
 import { mediaPath, type VisitPhoto } from "@fixvouch/api"
 import { ImageOff } from "lucide-preact"
+import { useEffect, useRef } from "preact/hooks"
 import { loadWhenNear } from "../lib/lazy-images"
 import { openViewer } from "./photo-viewer"
 
-interface PhotosProps {
+export interface PhotosProps {
   photos: VisitPhoto[]
   title: string
 }
@@ -30,10 +31,15 @@ export function Photos({ photos, title }: PhotosProps) {
 
 interface ThumbnailProps extends PhotosProps {
   photoKey: string
+  /** A copy that the phone has already. */
+  localUrl?: string
 }
 
 /** One of `photos`. A tap enlarges it, and the others are a tap further. */
-export function Thumbnail({ photoKey, photos, title }: ThumbnailProps) {
+export function Thumbnail({ photoKey, localUrl, photos, title }: ThumbnailProps) {
+  const image = useRef<HTMLImageElement>(null)
+  useEffect(() => loadWhenNear(image.current), [])
+
   const shown = photos.filter(({ key }) => key)
   const start = shown.findIndex(({ key }) => key === photoKey)
   return (
@@ -42,7 +48,7 @@ export function Thumbnail({ photoKey, photos, title }: ThumbnailProps) {
       aria-label={`${title}: enlarge photo ${start + 1}`}
       onClick={() => openViewer({ photos: shown, start, title })}
     >
-      <img alt="" data-src={mediaPath(photoKey, "thumb")} ref={loadWhenNear} />
+      <img alt="" src={localUrl} data-src={mediaPath(photoKey, "thumb")} ref={image} />
     </button>
   )
 }

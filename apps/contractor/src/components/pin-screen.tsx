@@ -1,6 +1,6 @@
 import type { Problem } from "@fixvouch/api"
 import { KeyRound, Lock } from "lucide-preact"
-import { useEffect, useState } from "preact/hooks"
+import { useEffect, useRef, useState } from "preact/hooks"
 import { knock } from "../link/exchange"
 import { MessageScreen } from "./message-screen"
 
@@ -12,6 +12,8 @@ export function PinScreen({ problem }: PinScreenProps) {
   const [pin, setPin] = useState("")
   const [checking, setChecking] = useState(false)
   const error = checking || problem.code === "pin_needed" ? "" : problem.message
+  const field = useRef<HTMLInputElement>(null)
+  useEffect(() => field.current?.focus(), [problem])
 
   async function check(event: Event) {
     event.preventDefault()
@@ -31,7 +33,7 @@ export function PinScreen({ problem }: PinScreenProps) {
             class="pin"
             inputMode="numeric"
             autocomplete="one-time-code"
-            autofocus
+            ref={field}
             maxLength={6}
             value={pin}
             aria-invalid={error !== ""}

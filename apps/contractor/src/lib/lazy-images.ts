@@ -11,7 +11,7 @@ const observer = new IntersectionObserver(
   { rootMargin: "300px" },
 )
 
-/** A ref for such an image. */
+/** Returns a function that stops the waiting. */
 export function loadWhenNear(image: HTMLImageElement | null) {
   if (!image) return undefined
   observer.observe(image)
