@@ -1,9 +1,11 @@
 import { PHOTO_FORMATS, type PhotoSize } from "@fixvouch/domain"
+import { toByteArray } from "base64-js"
 import {
   ImageManipulator,
   type ImageManipulatorContext,
   type ImageResult,
   SaveFormat,
+  type SaveOptions,
 } from "expo-image-manipulator"
 import pLimit from "p-limit"
 import type { PreparedPhoto } from "@/store/photo-actions"
@@ -31,6 +33,18 @@ export function preparePhoto(uri: string): Promise<PreparedPhoto> {
   })
 }
 
+/** A logo stays a PNG, since a JPEG would turn a clear background black. */
+export async function prepareLogo(uri: string): Promise<Uint8Array> {
+  const context = ImageManipulator.manipulate(uri)
+  try {
+    const encoding = { format: SaveFormat.PNG, base64: true }
+    const { base64 = "" } = await shrink(context, await measure(context), "print", encoding)
+    return toByteArray(base64)
+  } finally {
+    context.release()
+  }
+}
+
 /** The picker's own figures can be 0, or those from before the picture was turned upright. */
 async function measure(context: ImageManipulatorContext): Promise<Shape> {
   const image = await context.renderAsync().catch(explainUnreadable)
@@ -39,14 +53,19 @@ async function measure(context: ImageManipulatorContext): Promise<Shape> {
   return { width, height }
 }
 
-async function shrink(context: ImageManipulatorContext, { width, height }: Shape, size: PhotoSize) {
+async function shrink(
+  context: ImageManipulatorContext,
+  { width, height }: Shape,
+  size: PhotoSize,
+  encoding: SaveOptions = { format: SaveFormat.JPEG },
+) {
   const { longEdge, quality } = PHOTO_FORMATS[size]
   if (Math.max(width, height) > longEdge) {
     context.resize(width >= height ? { width: longEdge } : { height: longEdge })
   }
   const image = await context.renderAsync().catch(explainUnreadable)
   return image
-    .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+    .saveAsync({ ...encoding, compress: quality })
     .catch(explainSaveFailure)
     .finally(() => image.release())
 }

@@ -4,6 +4,8 @@ import { billingWithoutStore } from "./billing"
 import { phoneAccountStorage } from "./phone-account-storage"
 import { PhoneDayPicker } from "./phone-day-picker"
 import { phoneFiles } from "./phone-files"
+import { phoneReadAsset } from "./phone-read-asset"
+import { phoneSharePdf } from "./phone-share-pdf"
 import type { Services } from "./services"
 
 const TOKEN_KEY = "session-token"
@@ -20,6 +22,8 @@ export function phoneServices(): Services {
     },
     billing: billingWithoutStore,
     DayPicker: PhoneDayPicker,
+    readAsset: phoneReadAsset,
+    sharePdf: phoneSharePdf,
     now: () => new Date(),
   }
 }

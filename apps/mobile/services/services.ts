@@ -27,5 +27,9 @@ export interface Services {
   }
   billing: Billing
   DayPicker: ComponentType<DayPickerProps>
+  /** A file that ships inside the app, as `require` names it. */
+  readAsset: (asset: number) => Promise<Uint8Array>
+  /** Opens the system's share sheet. */
+  sharePdf: (fileName: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>
   now: () => Date
 }

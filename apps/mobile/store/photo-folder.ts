@@ -24,6 +24,13 @@ export function imageOf(projectId: string, picture: DevicePicture, original = fa
     : { projectId, path: picture.localPath ?? null, remoteKey: picture.remoteKey }
 }
 
+/** Report logos belong to no project, and have this folder beside the projects'. */
+export const LOGOS = "logos"
+
+export function logoOf(remoteKey: string): ImageRef {
+  return { projectId: LOGOS, path: null, remoteKey }
+}
+
 /** Every picture that a project's records name. */
 export function picturesOf({ photos, submissions }: ProjectLists): DevicePicture[] {
   return [...photos, ...submissions.flatMap(({ snapshot }) => snapshot.photos)]
@@ -114,7 +121,7 @@ export class PhotoFolder {
 
   async keepOnlyProjects(projectIds: string[]): Promise<void> {
     for (const folder of this.files.list(this.root)) {
-      if (!projectIds.includes(folder)) await this.removeProject(folder)
+      if (folder !== LOGOS && !projectIds.includes(folder)) await this.removeProject(folder)
     }
   }
 

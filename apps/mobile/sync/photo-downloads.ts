@@ -1,8 +1,8 @@
-import { type Api, hasCode } from "@fixvouch/api"
+import { type Account, type Api, hasCode } from "@fixvouch/api"
 import { PHOTO_SIZES, type PhotoSize } from "@fixvouch/domain"
 import pLimit from "p-limit"
 import { createStore } from "zustand/vanilla"
-import { type ImageRef, imageOf, picturesOf } from "../store/photo-folder"
+import { type ImageRef, imageOf, logoOf, LOGOS, picturesOf } from "../store/photo-folder"
 import type { RecordStore } from "../store/record-store"
 import type { ProjectSummary } from "../store/summary"
 
@@ -43,6 +43,13 @@ export class PhotoDownloads {
     return download
   }
 
+  /** So that a report made without a signal still has its logo. */
+  async fetchLogos(account: Account): Promise<void> {
+    for (const { branding } of [account, ...account.companies]) {
+      if (branding.logoKey) await this.fetch(logoOf(branding.logoKey), "print")
+    }
+  }
+
   /** Fetches what each project is set to keep. */
   async run(): Promise<void> {
     for (const summary of this.store.summaries()) {
@@ -56,7 +63,8 @@ export class PhotoDownloads {
   private async download(projectId: string, remoteKey: string, size: PhotoSize) {
     try {
       const bytes = await this.api.downloadImage(remoteKey, size)
-      if (this.signal.aborted || !this.store.summary(projectId)) return false
+      const isGone = projectId !== LOGOS && !this.store.summary(projectId)
+      if (this.signal.aborted || isGone) return false
       await this.store.photos.keepFetched(projectId, remoteKey, size, bytes)
       return true
     } catch (error) {

@@ -125,7 +125,8 @@ export class Sync {
     if (usageHasChanged) await this.readOverview()
   }
 
-  private async readOverview() {
+  /** Brings the account up to date, without waiting for a round. */
+  async readOverview() {
     const known = this.state.getState().account
     const overview = await this.api.call(endpoints.getOverview, {})
     // An account that was set meanwhile, as after a purchase, may be the newer of the two.

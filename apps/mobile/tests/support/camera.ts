@@ -29,7 +29,7 @@ beforeEach(() => void Object.assign(camera, fresh()))
 
 const shapes = new Map()
 
-function cached(shape, bytes = new Uint8Array()) {
+export function cachedPicture(shape, bytes = new Uint8Array()) {
   const file = new File(Paths.cache, `${randomUUID()}.jpg`)
   file.write(bytes)
   shapes.set(file.uri, shape)
@@ -45,7 +45,7 @@ function CameraView({ ref, onCameraReady, ...props }) {
   const onReady = useRef(onCameraReady)
   useImperativeHandle(
     ref,
-    () => ({ takePictureAsync: async () => ({ uri: cached(camera.shot) }) }),
+    () => ({ takePictureAsync: async () => ({ uri: cachedPicture(camera.shot) }) }),
     [],
   )
   useEffect(() => onReady.current(), [])
@@ -68,7 +68,11 @@ export const imagePicker = {
   // Like an older Android picker, it ignores the limit and reports no size.
   async launchImageLibraryAsync() {
     if (!Array.isArray(camera.library)) throw camera.library
-    const assets = camera.library.map((shape) => ({ uri: cached(shape), width: 0, height: 0 }))
+    const assets = camera.library.map((shape) => ({
+      uri: cachedPicture(shape),
+      width: 0,
+      height: 0,
+    }))
     const result =
       assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null }
     if (!camera.closesWhilePicking) return result
@@ -88,11 +92,12 @@ function held(object) {
 }
 
 function rendered(shape) {
-  async function saveAsync({ compress = 1 }) {
+  async function saveAsync({ compress = 1, base64 }) {
     const { jpeg } = await globalThis.loadBackend()
     const bytes = camera.diskFull ? [] : await jpeg(shape.width, shape.height)
     camera.saved.push({ ...shape, compress })
-    return { ...shape, uri: cached(shape, new Uint8Array(bytes)) }
+    const uri = cachedPicture(shape, new Uint8Array(bytes))
+    return { ...shape, uri, base64: base64 ? bytes.toString("base64") : undefined }
   }
   return held({ ...shape, saveAsync })
 }
@@ -122,9 +127,9 @@ export const imageManipulator = {
 
 export const viewShot = {
   async captureRef(_view, { width, height }) {
-    if (Platform.OS === "android") return cached({ width, height })
+    if (Platform.OS === "android") return cachedPicture({ width, height })
     const scale = PixelRatio.get()
-    return cached({ width: width * scale, height: height * scale }).replace("file://", "")
+    return cachedPicture({ width: width * scale, height: height * scale }).replace("file://", "")
   },
   releaseCapture() {},
 }

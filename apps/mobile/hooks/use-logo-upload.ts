@@ -1,0 +1,20 @@
+import { useMutation } from "@tanstack/react-query"
+import { launchImageLibraryAsync } from "expo-image-picker"
+import { prepareLogo } from "@/lib/prepare-photo"
+import { logoOf } from "@/store/photo-folder"
+import { requireSession, useSession } from "./use-session"
+
+/** Lets the user pick a logo, and keeps the server's copy of it for reports made offline. */
+export function useLogoUpload(brandOwnerId: string, onUploaded: (logoKey: string) => void) {
+  const session = useSession()
+  return useMutation({
+    async mutationFn() {
+      const { api, sync } = requireSession(session)
+      const [picked] = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets ?? []
+      if (!picked) return
+      const { remoteKey } = await api.uploadImage({ brandOwnerId }, await prepareLogo(picked.uri))
+      await sync.downloads.fetch(logoOf(remoteKey), "print")
+      onUploaded(remoteKey)
+    },
+  })
+}
