@@ -1,11 +1,8 @@
-import { usePinch } from "@use-gesture/react"
 import type { PDFDocumentProxy } from "pdfjs-dist"
 import { type CSSProperties, useEffect, useRef, useState } from "react"
-import { flushSync } from "react-dom"
 import { PdfPage } from "./pdf-page"
+import { useZoom } from "./use-zoom"
 
-const MAX_ZOOM = 3
-const TAP_ZOOM = 2
 const PAGES_EITHER_SIDE = 2
 // Pages that only fly past are not drawn.
 const SETTLE_MS = 80
@@ -20,7 +17,7 @@ interface PageListProps {
 /** The pages under each other. It zooms by itself, because the web view's own zoom is off. */
 export function PageList({ pdf, aspectRatio, onError }: PageListProps) {
   const scrollerRef = useRef<HTMLDivElement>(null)
-  const [zoom, setZoom] = useState(1)
+  const zoom = useZoom(scrollerRef)
   const [current, setCurrent] = useState(1)
   const [settled, setSettled] = useState(1)
 
@@ -28,25 +25,6 @@ export function PageList({ pdf, aspectRatio, onError }: PageListProps) {
     const timer = setTimeout(() => setSettled(current), SETTLE_MS)
     return () => clearTimeout(timer)
   }, [current])
-
-  /** Keeps the given point of the screen over the same spot of the page. */
-  function zoomTo(next: number, [clientX, clientY]: [number, number]) {
-    const scroller = scrollerRef.current
-    if (!scroller) return
-    const { left, top } = scroller.getBoundingClientRect()
-    const [x, y] = [clientX - left, clientY - top]
-    const across = (scroller.scrollLeft + x) / scroller.scrollWidth
-    const down = (scroller.scrollTop + y) / scroller.scrollHeight
-    flushSync(() => setZoom(next))
-    scroller.scrollTo(across * scroller.scrollWidth - x, down * scroller.scrollHeight - y)
-  }
-
-  usePinch(({ offset: [scale], origin }) => zoomTo(scale, origin), {
-    target: scrollerRef,
-    pointer: { touch: true },
-    from: () => [zoom, 0],
-    scaleBounds: { min: 1, max: MAX_ZOOM },
-  })
 
   function followScroll({ scrollTop, scrollHeight, clientHeight }: Element) {
     const share = Math.min(1, Math.max(0, scrollTop / (scrollHeight - clientHeight || 1)))
@@ -60,7 +38,6 @@ export function PageList({ pdf, aspectRatio, onError }: PageListProps) {
         ref={scrollerRef}
         style={styles.scroller}
         onScroll={(event) => followScroll(event.currentTarget)}
-        onDoubleClick={(event) => zoomTo(zoom > 1 ? 1 : TAP_ZOOM, [event.clientX, event.clientY])}
       >
         <div style={{ ...styles.pages, width: `${zoom * 100}%` }}>
           {numbers.map((number) => (
