@@ -11,6 +11,7 @@ import { useServices } from "@/hooks/use-device"
 import { notify } from "@/lib/notify"
 import { DrawerMenu } from "./drawer-menu"
 import { reopenInterruptions } from "./pending-action"
+import type { Routes } from "./routes"
 import { ScreenStack } from "./screen-stack"
 
 const Drawer = createDrawerNavigator()

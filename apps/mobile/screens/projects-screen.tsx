@@ -54,7 +54,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<"Projects">) {
           <Text variant="muted">
             {summaries.length > 0 && countOf(summaries.length, "project")}
           </Text>
-          <SyncIndicator synced={synced} />
+          {(synced || summaries.length > 0) && <SyncIndicator synced={synced} />}
         </View>
       </View>
       <FlatList

@@ -3,17 +3,15 @@ import {
   type ItemFilter,
   NO_CONTRACTOR,
   placesOf,
-  PRIORITIES,
-  PRIORITY_LABELS,
   STATUS_LABELS,
   STATUSES,
 } from "@fixvouch/domain"
 import { useState } from "react"
+import { PRIORITY_CHOICES } from "@/components/item/priority-sheet"
 import { Chip, ChipRow, type Choice, ChoiceSheet, MultiChoiceSheet } from "@/components/ui"
 import type { OpenProject } from "@/hooks/use-project"
 
 const STATUS_CHOICES = STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }))
-const PRIORITY_CHOICES = PRIORITIES.map((value) => ({ value, label: PRIORITY_LABELS[value] }))
 
 interface FilterChipsProps {
   project: OpenProject

@@ -57,12 +57,7 @@ export function ItemRow({
             <Text variant="label">#{number}</Text>
             {provisional && " (provisional)"} · {location}
           </Text>
-          {assignment ? (
-            <Text variant="caption" numberOfLines={1}>
-              {assignment}
-            </Text>
-          ) : null}
-          <View className="flex-row flex-wrap gap-1.5 pt-1">
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1 pt-1">
             {item.deletedAt ? <Badge label="Deleted" tone="danger" /> : null}
             <StatusBadge status={status} />
             {urgent && (
@@ -74,6 +69,11 @@ export function ItemRow({
             )}
             {isOverdue(item, today) && <Badge label="Overdue" tone="danger" />}
             {unsent && <Badge {...SYNC_BADGES[unsent]} />}
+            {assignment ? (
+              <Text variant="caption" numberOfLines={1} className="max-w-full">
+                {assignment}
+              </Text>
+            ) : null}
           </View>
         </View>
         {selected !== undefined && (

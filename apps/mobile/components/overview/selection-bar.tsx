@@ -16,7 +16,7 @@ import { View } from "react-native"
 import { ContractorSheet } from "@/components/item/contractor-sheet"
 import { DueDateSheet } from "@/components/item/due-date-sheet"
 import { PrioritySheet } from "@/components/item/priority-sheet"
-import { Button, Icon, Text, Touchable } from "@/components/ui"
+import { Button, Icon, Text, Touchable, type TouchableProps } from "@/components/ui"
 import { useBulkActions } from "@/hooks/use-bulk-actions"
 import type { OpenProject } from "@/hooks/use-project"
 import { cn } from "@/lib/cn"
@@ -56,11 +56,18 @@ export function SelectionBar({ project, items, deleted, onDone }: SelectionBarPr
       />
       <Action
         label="Due date"
+        aria-label="Set due date"
         icon={CalendarDays}
         disabled={none}
         onPress={() => setSheet("dueDate")}
       />
-      <Action label="Priority" icon={Flag} disabled={none} onPress={() => setSheet("priority")} />
+      <Action
+        label="Priority"
+        aria-label="Set priority"
+        icon={Flag}
+        disabled={none}
+        onPress={() => setSheet("priority")}
+      />
       {can(project.role, "sendLinks") && (
         <Action label="Send" icon={Send} disabled={sendableIds.length === 0} onPress={send} />
       )}
@@ -113,11 +120,9 @@ function shared<Field extends keyof Item>(items: Item[], field: Field): Item[Fie
   return items.every((item) => item[field] === first) ? first : undefined
 }
 
-interface ActionProps {
+interface ActionProps extends TouchableProps {
   label: string
   icon: LucideIcon
-  disabled?: boolean
-  onPress: () => void
 }
 
 function Action({ label, icon, ...props }: ActionProps) {

@@ -9,7 +9,7 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, large }: AvatarProps) {
-  const words = name.replace(/@.*/, "").match(/[\p{L}\p{N}][^\s._-]*/gu) ?? []
+  const words = name.replace(/@.*/, "").match(/[^\s._&(-]+/g) ?? []
   const initials = words.slice(0, 2).map(([letter]) => letter)
   return (
     <View

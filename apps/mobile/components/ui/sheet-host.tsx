@@ -9,12 +9,15 @@ import {
   useId,
   useState,
 } from "react"
-import { View } from "react-native"
+import { StyleSheet, View } from "react-native"
+import Animated, { FadeOut } from "react-native-reanimated"
 
 interface Host {
   name: string
   setOpenSheets: Dispatch<SetStateAction<number>>
 }
+
+const LEAVING = FadeOut.duration(140)
 
 const HostContext = createContext<Host | null>(null)
 
@@ -48,9 +51,9 @@ export function SheetPortal({ children }: PropsWithChildren) {
 
   return (
     <Portal name={name} hostName={host.name}>
-      <View key={name} aria-modal className="absolute inset-0">
+      <Animated.View key={name} aria-modal exiting={LEAVING} style={StyleSheet.absoluteFill}>
         {children}
-      </View>
+      </Animated.View>
     </Portal>
   )
 }

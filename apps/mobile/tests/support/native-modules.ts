@@ -16,6 +16,11 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 )
 
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }))
 
 jest.mock("expo-camera", () => require("./camera").expoCamera)
