@@ -6,4 +6,6 @@ export default defineConfig({
   base: "/portal/",
   plugins: [react(), tailwindcss()],
   resolve: { tsconfigPaths: true },
+  // The largest chunk is the PDF library, which loads only when a report is made.
+  build: { chunkSizeWarningLimit: 1300 },
 })

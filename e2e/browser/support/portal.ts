@@ -1,5 +1,5 @@
 import { portalPath } from "@fixvouch/api"
-import { expect, type Page } from "@playwright/test"
+import { expect, type Locator, type Page } from "@playwright/test"
 import { SESSION_COOKIE } from "../../../apps/backend/src/sign-in/sessions"
 import { signIn, type TestUser } from "../../../apps/backend/tests/support/users"
 import { test as base } from "./test"
@@ -35,4 +35,19 @@ async function watchFaults(page: Page): Promise<string[]> {
 
 export function projectUrl(projectId: string, page: string): string {
   return `${portalPath(projectId)}/${page}`
+}
+
+/** A button by its whole name, in the page or in a part of it. */
+export function button(scope: Page | Locator, name: string): Locator {
+  return scope.getByRole("button", { name, exact: true })
+}
+
+/** The descriptions of the register's rows, in order. */
+export function descriptions(page: Page): Locator {
+  return page.getByRole("table", { name: "Items" }).getByRole("cell").getByRole("button")
+}
+
+/** The portal asks for news when the user comes back to its tab. */
+export async function returnToTab(page: Page): Promise<void> {
+  await page.dispatchEvent("body", "visibilitychange")
 }

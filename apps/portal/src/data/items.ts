@@ -1,6 +1,9 @@
+import { ApiError } from "@fixvouch/api"
 import type { Item, ItemInput, ItemValues, ProjectRecords } from "@fixvouch/domain"
+import { queryClient } from "@/lib/query-client"
 import { editOf, pushChanges } from "./changes"
 import { type NewPhoto, uploadPhotos } from "./photos"
+import { recordsQuery } from "./records"
 
 /** The files go first, so that one which is no photo leaves nothing half made. */
 export async function createItem(
@@ -22,8 +25,25 @@ export function updateItems(projectId: string, items: Item[], values: ItemValues
   )
 }
 
-export async function closeItem(item: Item, photos: NewPhoto[]) {
-  const { projectId, id: itemId } = item
-  const uploaded = await uploadPhotos({ projectId, itemId, kind: "completion" }, photos)
-  await pushChanges(projectId, [{ type: "item", ...editOf(item, { closed: true }) }, ...uploaded])
+/** Closes items on site. Completion photos go on the first. */
+export async function closeItems(projectId: string, items: Item[], photos: NewPhoto[]) {
+  const itemId = items[0]?.id
+  const uploaded = itemId
+    ? await uploadPhotos({ projectId, itemId, kind: "completion" }, photos)
+    : []
+  await updateItems(projectId, items, { closed: true })
+
+  // A submission that got there first outranks the close, and the server refuses nothing for it.
+  const ids = new Set(items.map(({ id }) => id))
+  const submitted = queryClient
+    .getQueryData(recordsQuery(projectId).queryKey)
+    ?.records.items.filter(({ id, status }) => ids.has(id) && status === "awaiting_review")
+  if (submitted?.length) {
+    const numbers = submitted.map(({ number }) => `#${number}`).join(", ")
+    throw new ApiError(
+      "conflict",
+      `The contractor has just submitted ${numbers}. Decide on that work in Review.`,
+    )
+  }
+  await pushChanges(projectId, uploaded)
 }

@@ -43,6 +43,7 @@ export async function fetchPictures(
 ): Promise<Map<string, Uint8Array>> {
   const pictures = new Map<string, Uint8Array>()
   let done = 0
+  onProgress(0)
   await pLimit(PARALLEL_FETCHES).map(wanted, async ({ photo, size }) => {
     const key = shownKey(photo)
     const bytes = key && (await fetchBytes(mediaPath(key, size), signal))

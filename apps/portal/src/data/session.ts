@@ -1,4 +1,5 @@
 import { endpoints, hasCode, portalPath } from "@fixvouch/api"
+import { compareNaturally } from "@fixvouch/domain"
 import { queryOptions } from "@tanstack/react-query"
 import { api } from "@/lib/api"
 import { queryClient, REFRESH_MS } from "@/lib/query-client"
@@ -7,12 +8,18 @@ import { queryClient, REFRESH_MS } from "@/lib/query-client"
 export const sessionQuery = queryOptions({
   queryKey: ["session"],
   queryFn: () =>
-    api.call(endpoints.getOverview, {}).catch((error: unknown) => {
+    fetchOverview().catch((error: unknown) => {
       if (hasCode(error, "signed_out", "account_deleted")) return null
       throw error
     }),
   refetchInterval: REFRESH_MS,
 })
+
+async function fetchOverview() {
+  const overview = await api.call(endpoints.getOverview, {})
+  overview.projects.sort((a, b) => compareNaturally(a.project.name, b.project.name))
+  return overview
+}
 
 export function refreshSession(): Promise<void> {
   return queryClient.invalidateQueries(sessionQuery)

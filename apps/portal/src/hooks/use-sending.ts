@@ -1,9 +1,7 @@
 import { hasCode } from "@fixvouch/api"
-import { type Item, itemsWithStuckPhotos } from "@fixvouch/domain"
+import { type Item, itemsWithStuckPhotos, stuckPhotosWarning } from "@fixvouch/domain"
 import { useConfirm } from "@/components/ui"
 import { useProject } from "./use-project"
-
-const NAMED_ITEMS = 10
 
 /**
  * Asks what has to be asked before items go on a link: about photos that are stuck, and about
@@ -34,11 +32,9 @@ export function useSending() {
 }
 
 function stuckPhotosQuestion(items: Item[]) {
-  const numbers = items.slice(0, NAMED_ITEMS).map(({ number }) => `#${number}`)
-  if (items.length > NAMED_ITEMS) numbers.push(`${items.length - NAMED_ITEMS} more`)
   return {
     title: "Some photos are not uploaded yet",
-    message: `Photos of ${new Intl.ListFormat("en-GB").format(numbers)} are still on the phone that took them. The contractor sees a placeholder until they arrive.`,
+    message: stuckPhotosWarning(items),
     confirmLabel: "Send anyway",
   }
 }

@@ -1,4 +1,4 @@
-import { compareNaturally, foldText, ROLE_LABELS } from "@fixvouch/domain"
+import { foldText, ROLE_LABELS } from "@fixvouch/domain"
 import { FolderPlus, Plus, SearchX } from "lucide-react"
 import { useState } from "react"
 import { DeletedProjects } from "@/components/projects/deleted-projects"
@@ -12,13 +12,9 @@ export function ProjectsPage() {
   const [search, setSearch] = useState("")
   const [creating, setCreating] = useState(false)
 
-  const found = projects
-    .filter(({ project }) =>
-      foldText(`${project.name} ${project.siteDescription ?? ""}`).includes(
-        foldText(search.trim()),
-      ),
-    )
-    .sort((a, b) => compareNaturally(a.project.name, b.project.name))
+  const found = projects.filter(({ project }) =>
+    foldText(`${project.name} ${project.siteDescription ?? ""}`).includes(foldText(search.trim())),
+  )
   const current = found.filter(({ project }) => !project.deletedAt)
   const sections = [{ id: account.id, name: "My projects", role: null }, ...account.companies]
     .map((owner) => ({

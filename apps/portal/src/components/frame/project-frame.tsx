@@ -2,7 +2,7 @@ import type { ProjectListing } from "@fixvouch/api"
 import { useQuery } from "@tanstack/react-query"
 import { FolderX } from "lucide-react"
 import { useMemo } from "react"
-import { Outlet, useParams } from "react-router"
+import { Outlet, useMatch, useParams } from "react-router"
 import { EmptyState, LinkButton, Page, QueryState } from "@/components/ui"
 import { recordsQuery } from "@/data/records"
 import { ProjectContext } from "@/hooks/use-project"
@@ -31,6 +31,7 @@ export function ProjectFrame() {
 function OpenProject({ listing: { project, role, people } }: { listing: ProjectListing }) {
   const usage = usageOf(useSession().account, project.ownerId)
   const query = useQuery(recordsQuery(project.id))
+  const onOverview = useMatch("/projects/:projectId")
   const records = query.data?.records
   const open = useMemo(
     () => records && { project: records.project, records, role, people, usage },
@@ -39,6 +40,12 @@ function OpenProject({ listing: { project, role, people } }: { listing: ProjectL
   if (!open) return <QueryState query={query} />
   return (
     <ProjectContext value={open}>
+      {/* A narrow window has no room for the name in its sidebar. */}
+      {!onOverview && (
+        <p className="shrink-0 truncate border-b bg-muted/40 px-4 py-1.5 text-xs font-medium lg:hidden">
+          {project.name}
+        </p>
+      )}
       <Outlet />
     </ProjectContext>
   )

@@ -4,6 +4,7 @@ import {
   ChartBarBig,
   ClipboardCheck,
   FileText,
+  Folder,
   Folders,
   HardHat,
   Link2,
@@ -37,6 +38,13 @@ export function Sidebar() {
           <ProjectSwitcher open={open} listings={listings} />
           <ProjectLinks listing={open} />
         </>
+      )}
+      {!open && (
+        <div className="mt-2 flex min-h-0 flex-col gap-0.5 overflow-y-auto border-t pt-2 empty:hidden max-lg:hidden">
+          {listings.map(({ project: { id, name } }) => (
+            <SidebarLink key={id} to={`/projects/${id}`} icon={Folder} label={name} />
+          ))}
+        </div>
       )}
       <div className="flex-1" />
       <AccountMenu />
@@ -76,10 +84,10 @@ function SidebarLink({ to, icon: Icon, label, waiting = 0 }: SidebarLinkProps) {
       end
       to={to}
       title={label}
-      className="relative flex h-11 min-w-11 shrink-0 items-center gap-3 rounded-lg px-3 font-medium text-muted-foreground hover:text-foreground aria-[current=page]:bg-foreground/7 aria-[current=page]:text-foreground max-lg:justify-center lg:h-9"
+      className="relative flex h-11 min-w-11 shrink-0 items-center gap-3 rounded-lg px-3 font-medium text-muted-foreground -outline-offset-2 hover:text-foreground aria-[current=page]:bg-foreground/7 aria-[current=page]:text-foreground max-lg:justify-center lg:h-9"
     >
       <Icon className="size-4.5" />
-      <span className="flex-1 max-lg:sr-only">{label}</span>
+      <span className="flex-1 truncate max-lg:sr-only">{label}</span>
       {waiting > 0 && (
         <Badge tone="warning" className="-top-0.5 -right-1 max-lg:absolute max-lg:px-1.5">
           {waiting}

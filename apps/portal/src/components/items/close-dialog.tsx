@@ -2,7 +2,7 @@ import { countOf, type Item } from "@fixvouch/domain"
 import { useForm } from "react-hook-form"
 import { FormPhotos, type PhotosForm } from "@/components/photos/form-photos"
 import { FormDialog } from "@/components/ui"
-import { closeItem, updateItems } from "@/data/items"
+import { closeItems } from "@/data/items"
 import { useProject } from "@/hooks/use-project"
 import { notify } from "@/lib/notices"
 
@@ -13,7 +13,7 @@ export function CloseDialog({ items, onClose }: { items: Item[]; onClose: () => 
   const subject = only ? `item #${only.number}` : countOf(items.length, "item")
 
   async function close({ photos }: PhotosForm) {
-    await (only ? closeItem(only, photos) : updateItems(project.id, items, { closed: true }))
+    await closeItems(project.id, items, photos)
     notify(`Closed ${subject}`)
     onClose()
   }

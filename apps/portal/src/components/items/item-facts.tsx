@@ -10,7 +10,7 @@ export function ItemFacts({ item }: { item: Item }) {
   const { contractors } = useProject().records
   return (
     <div className="wrap-anywhere whitespace-pre-line">
-      <p className="text-base font-semibold">{item.description}</p>
+      <p className="text-base font-medium">{item.description}</p>
       <dl className="mt-4 grid grid-cols-[6.5rem_1fr] gap-y-3 [&_dt]:text-muted-foreground">
         <dt>Location</dt>
         <dd>{item.location}</dd>

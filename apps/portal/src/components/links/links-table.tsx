@@ -44,7 +44,7 @@ function LinkRow({ link }: { link: Link }) {
   return (
     <tr>
       <td className="min-w-36 wrap-anywhere">
-        <p className="font-medium">{contractorName}</p>
+        <p className="line-clamp-3 font-medium">{contractorName}</p>
         <p className="text-xs text-muted-foreground @max-3xl:hidden">
           Sent {formatDay(link.createdAt)} by {personName(people, link.createdBy)}
         </p>
@@ -69,7 +69,7 @@ function LinkRow({ link }: { link: Link }) {
         </div>
       </td>
       <td className="whitespace-nowrap">{formatDay(link.expiresAt)}</td>
-      <td className="text-muted-foreground @3xl:whitespace-nowrap">
+      <td className="min-w-30 text-muted-foreground @3xl:whitespace-nowrap">
         {lastOpenedAt ? formatInstant(lastOpenedAt) : "Never"}
       </td>
       <td className="w-0">{isLive(state) && can(role, "sendLinks") && <LinkMenu link={link} />}</td>

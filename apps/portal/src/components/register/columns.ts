@@ -4,8 +4,8 @@ import type { SortKey } from "@/lib/register-view"
 export const COLUMN_CLASSES: Record<SortKey, string> = {
   number: "w-11 shrink-0",
   description: "min-w-0 flex-3",
-  location: "min-w-0 flex-[1.4] @max-5xl:hidden",
-  contractor: "min-w-0 flex-[1.2] @max-2xl:hidden",
+  location: "min-w-0 flex-[1.7] @max-5xl:hidden",
+  contractor: "min-w-0 flex-[1.3] @max-3xl:hidden",
   priority: "w-21 shrink-0 @max-4xl:hidden",
   dueDate: "w-27 shrink-0 @max-xl:hidden",
   status: "w-28 shrink-0 @max-md:w-auto",

@@ -1,12 +1,12 @@
 import { type ItemFilter, NO_CONTRACTOR, placesOf } from "@fixvouch/domain"
 import { REPORT_CHOICES } from "@fixvouch/report"
 import { useRef } from "react"
-import { Button, MenuItem, SearchField } from "@/components/ui"
+import { Button, Chip, MenuItem, SearchField } from "@/components/ui"
 import { useProject } from "@/hooks/use-project"
 import { useShortcut } from "@/hooks/use-shortcut"
 import { contractorChoices, PRIORITY_CHOICES, STATUS_CHOICES } from "@/lib/choices"
 import { isFiltered, type RegisterView } from "@/lib/register-view"
-import { Chip, ChipMenu, MultiChip } from "./filter-chips"
+import { ChipMenu, MultiChip } from "./filter-chips"
 
 interface FilterBarProps {
   view: RegisterView

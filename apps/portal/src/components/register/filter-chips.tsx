@@ -1,21 +1,7 @@
 import { ChevronDown } from "lucide-react"
-import type { ComponentProps, ReactNode } from "react"
-import { CheckboxRow, type Choice, Menu } from "@/components/ui"
+import type { ReactNode } from "react"
+import { CheckboxRow, Chip, type Choice, Menu } from "@/components/ui"
 import { toggled } from "@/lib/choices"
-import { cn } from "@/lib/cn"
-
-export function Chip({ active, ...props }: { active: boolean } & ComponentProps<"button">) {
-  return (
-    <button
-      type="button"
-      className={cn(
-        "flex h-8 max-w-56 shrink-0 items-center gap-1 rounded-full border px-3 text-[13px] font-medium pointer-coarse:h-11",
-        active ? "border-primary bg-primary text-primary-foreground" : "hover:bg-muted",
-      )}
-      {...props}
-    />
-  )
-}
 
 interface ChipMenuProps {
   label: string

@@ -1,17 +1,23 @@
-import { countByStatus, type Item, type ItemGroup, progressOf } from "@fixvouch/domain"
+import { countByStatus, countOf, type Item, type ItemGroup, progressOf } from "@fixvouch/domain"
 import { ProgressBar } from "@/components/ui"
 
-export function GroupRow({ group, rowIndex }: { group: ItemGroup<Item>; rowIndex: number }) {
-  const { total, outstanding, percent } = progressOf(countByStatus(group.items))
+interface GroupRowProps {
+  group: ItemGroup<Item>
+  rowIndex: number
+  /** What a filter leaves of a group says nothing of its progress. */
+  filtered: boolean
+}
+
+export function GroupRow({ group, rowIndex, filtered }: GroupRowProps) {
+  const { percent } = progressOf(countByStatus(group.items))
   return (
     <div role="row" aria-rowindex={rowIndex} className="border-b bg-muted/60">
-      <div role="cell" className="flex h-full items-center gap-3 px-4 lg:px-6">
-        <span className="mr-auto truncate font-semibold">{group.title}</span>
-        {total > 0 && (
+      <div role="cell" className="flex h-full items-center gap-3 px-4 whitespace-nowrap lg:px-6">
+        <span className="truncate font-semibold">{group.title}</span>
+        <span className="mr-auto text-muted-foreground">{countOf(group.items.length, "item")}</span>
+        {!filtered && (
           <>
-            <span className="text-xs whitespace-nowrap text-muted-foreground">
-              {outstanding} open of {total}
-            </span>
+            <span className="text-xs font-semibold">{percent}%</span>
             <ProgressBar
               label={`Progress of ${group.title}`}
               percent={percent}

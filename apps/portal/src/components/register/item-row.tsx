@@ -70,7 +70,10 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps) {
           >
             {item.description}
           </button>
-          <p className="truncate text-xs @5xl:hidden">{item.location}</p>
+          <p className="truncate text-xs @5xl:hidden">
+            {item.location}
+            <span className="@3xl:hidden"> · {contractorName}</span>
+          </p>
         </div>
       </Cell>
       <Cell column="location" className="truncate">

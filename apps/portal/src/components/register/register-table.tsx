@@ -6,7 +6,7 @@ import { useToday } from "@/hooks/use-today"
 import { useVirtualRows } from "@/hooks/use-virtual-rows"
 import { contractorNameOf } from "@/lib/choices"
 import { isItem, type RegisterRow } from "@/lib/register-rows"
-import { type RegisterView, writeView } from "@/lib/register-view"
+import { isFiltered, type RegisterView, writeView } from "@/lib/register-view"
 import { GroupRow } from "./group-row"
 import { HeaderRow } from "./header-row"
 import { ItemRow } from "./item-row"
@@ -57,7 +57,14 @@ export function RegisterTable({ rows, view, onChangeView, selection }: RegisterT
       <div role="rowgroup" className="mb-28" style={bodyStyle}>
         {inSight.map(({ row, index }) => {
           if (!isItem(row))
-            return <GroupRow key={`group ${row.key}`} group={row} rowIndex={index + 2} />
+            return (
+              <GroupRow
+                key={`group ${row.key}`}
+                group={row}
+                rowIndex={index + 2}
+                filtered={isFiltered(view.filter)}
+              />
+            )
           return (
             <ItemRow
               key={row.id}

@@ -1,4 +1,11 @@
-import { formatInstant, type PendingReview, photosByItem, type Picture } from "@fixvouch/domain"
+import {
+  earlierReturns,
+  formatInstant,
+  isEditedSince,
+  type PendingReview,
+  photosByItem,
+  type Picture,
+} from "@fixvouch/domain"
 import { ImageOff } from "lucide-react"
 import { Link } from "react-router"
 import { Gallery } from "@/components/photos/gallery"
@@ -11,15 +18,12 @@ export function Evidence({ review: { item, submission } }: { review: PendingRevi
   const { photos, submissions } = useProject().records
   const { snapshot } = submission
   const sent = photos.filter(({ submissionId }) => submissionId === submission.id)
-  const lastReturn = submissions
-    .filter(({ itemId, decision }) => itemId === item.id && decision === "returned")
-    .sort((a, b) => a.submittedAt.localeCompare(b.submittedAt))
-    .at(-1)
+  const [lastReturn] = earlierReturns(submission, submissions)
 
   return (
     <div className="flex flex-1 flex-col gap-4 overflow-y-auto p-4 wrap-anywhere lg:px-6 lg:py-5">
       <div>
-        <h2 className="text-lg/snug font-semibold">
+        <h2 className="text-base font-semibold">
           <Link
             to={registerPath(item.projectId, { itemId: item.id })}
             title="Open in the register"
@@ -34,6 +38,11 @@ export function Evidence({ review: { item, submission } }: { review: PendingRevi
           {formatInstant(submission.submittedAt)}
         </p>
       </div>
+      {isEditedSince(submission, item) && (
+        <Banner title="The item has been edited since">
+          This is how it stood when the work was submitted.
+        </Banner>
+      )}
       {lastReturn && <Banner title="Returned before">{lastReturn.reason}</Banner>}
       <div className="grid flex-1 grid-cols-1 gap-x-4 gap-y-2 sm:grid-cols-2 sm:grid-rows-[auto_minmax(22rem,1fr)_auto]">
         <Side

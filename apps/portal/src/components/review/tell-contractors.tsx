@@ -1,4 +1,4 @@
-import { isLive } from "@fixvouch/domain"
+import { hearsOfReturns, isLive } from "@fixvouch/domain"
 import { useMutation, useQuery } from "@tanstack/react-query"
 import { Send, Share2 } from "lucide-react"
 import { useState } from "react"
@@ -8,16 +8,14 @@ import { Banner, Button } from "@/components/ui"
 import { linksQuery, shareLinkAgain } from "@/data/links"
 import { useProject } from "@/hooks/use-project"
 
-/** Of the links on which work was returned, those whose contractor will not hear of it by e-mail. */
+/** Of the links with returned work, those whose contractor will not hear of it by e-mail. */
 export function TellContractors({ linkIds }: { linkIds: string[] }) {
   const { project, records } = useProject()
   const { data: links = [] } = useQuery(linksQuery(project.id))
   const share = useMutation({ mutationFn: shareLinkAgain })
   const [sendingTo, setSendingTo] = useState<string>()
-  const hasEmail = (contractorId: string) =>
-    records.contractors.some(({ id, contactEmail }) => id === contractorId && contactEmail)
   const untold = links.filter(
-    (link) => linkIds.includes(link.id) && !(isLive(link.state) && hasEmail(link.contractorId)),
+    (link) => linkIds.includes(link.id) && !hearsOfReturns(link, records.contractors),
   )
 
   return (
@@ -32,7 +30,7 @@ export function TellContractors({ linkIds }: { linkIds: string[] }) {
               </Button>
             }
           >
-            {link.contractorName} has returned work and no e-mail address.
+            {link.contractorName} has no e-mail address, so has not heard of the work you returned.
           </Banner>
         ) : (
           <Banner
@@ -43,7 +41,7 @@ export function TellContractors({ linkIds }: { linkIds: string[] }) {
               </Button>
             }
           >
-            {link.contractorName} has returned work on a link that has ended.
+            {link.contractorName} needs a new link for the work you returned.
           </Banner>
         ),
       )}

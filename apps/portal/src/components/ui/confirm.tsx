@@ -33,7 +33,7 @@ export function ConfirmDialog({
   return (
     <Dialog title={title} onClose={() => onAnswer(false)} className="w-108">
       <DialogBody>
-        <p className="wrap-anywhere text-muted-foreground">{message}</p>
+        <p className="wrap-anywhere whitespace-pre-line text-muted-foreground">{message}</p>
       </DialogBody>
       <DialogFooter>
         <Button onClick={() => onAnswer(false)}>{cancelLabel}</Button>
