@@ -3,7 +3,7 @@ import { useMutation, useQuery } from "@tanstack/react-query"
 import { haptics } from "@/lib/haptics"
 import { notify } from "@/lib/notify"
 import { describeRenewal } from "@/lib/plan-text"
-import { changeAccount, refreshAccount } from "@/session/change-account"
+import { changeAccount } from "@/session/change-account"
 import { useServices } from "./use-device"
 import { requireSession, useAccount, useSession } from "./use-session"
 
@@ -37,8 +37,8 @@ export function usePurchase() {
   const payment = useMutation({
     async mutationFn(planId: string) {
       // Nobody is charged while the server is out of reach, or for Pro that she already has.
-      const { isPro } = await refreshAccount(requireSession(session))
-      return isPro ? null : billing.purchase(planId)
+      const { account } = await requireSession(session).sync.readOverview()
+      return account.isPro ? null : billing.purchase(planId)
     },
     onSuccess(subscription) {
       if (subscription) confirmation.mutate(subscription.receipt)

@@ -1,5 +1,4 @@
 import { skipToken, useQuery } from "@tanstack/react-query"
-import { refreshAccount } from "@/session/change-account"
 import { useSession } from "./use-session"
 
 /** Reads the account again when a screen opens. For a guest it does nothing. */
@@ -7,6 +6,6 @@ export function useFreshAccount() {
   const session = useSession()
   return useQuery({
     queryKey: ["account", session?.userId],
-    queryFn: session ? () => refreshAccount(session) : skipToken,
+    queryFn: session ? () => session.sync.readOverview() : skipToken,
   })
 }

@@ -1,4 +1,4 @@
-import { endpoints } from "@fixvouch/api"
+import { endpoints, hasCode } from "@fixvouch/api"
 import { companyNameInput, ROLE_LABELS } from "@fixvouch/domain"
 import { Building2, Plus } from "lucide-react-native"
 import { useState } from "react"
@@ -45,7 +45,9 @@ export function CompanyScreen({ navigation }: ScreenProps<"Company">) {
           <Banner
             tone="warning"
             title={messageOf(error)}
-            action={{ label: "Try again", onPress: refetch }}
+            action={
+              hasCode(error, "signed_out") ? signIn : { label: "Try again", onPress: refetch }
+            }
             className="mx-4 my-2"
           />
         )}

@@ -13,7 +13,8 @@ const CONSEQUENCES = [
   {
     icon: Trash2,
     title: "Your personal projects go for good",
-    detail: "With their photos and history, from your phones and, within 30 days, the server.",
+    detail:
+      "They leave your phones, photos and all, and are erased from the server within 30 days.",
   },
   {
     icon: Link2Off,

@@ -1,4 +1,4 @@
-import { type Account, type Api, type Endpoint, endpoints } from "@fixvouch/api"
+import type { Account, Api, Endpoint } from "@fixvouch/api"
 import type { z } from "zod"
 import type { Sync } from "../sync/sync"
 
@@ -16,12 +16,5 @@ export async function changeAccount<Input extends z.ZodType<unknown, object>>(
   const account = await api.call(endpoint, input)
   sync.setAccount(account)
   void sync.inBackground()
-  return account
-}
-
-/** Reads the account without waiting for a whole round of sync. */
-export async function refreshAccount({ api, sync }: Connection): Promise<Account> {
-  const { account } = await api.call(endpoints.getOverview, {})
-  sync.setAccount(account)
   return account
 }

@@ -1,3 +1,4 @@
+import { endpoints } from "@fixvouch/api"
 import { waitFor } from "@testing-library/react-native"
 import { Linking } from "react-native"
 import {
@@ -107,6 +108,19 @@ describe("deleting the account", () => {
     expect(erase).toHaveBeenCalledWith(user.id)
     await press("Guest")
     await see("Mill Lane")
+  })
+
+  test("on another phone takes it off this one when that next connects", async () => {
+    const phone = await openSettings()
+    const erase = jest.spyOn(phone.services.accountStorage, "erase")
+    phone.goOffline()
+    const otherPhone = await backend.signIn(server, user.email)
+    await otherPhone.api.call(endpoints.deleteAccount, { confirmation: "DELETE" })
+
+    phone.goOnline()
+
+    await see("You are a guest")
+    await waitFor(() => expect(erase).toHaveBeenCalledWith(user.id))
   })
 
   test("sends a company's last admin to hand over first", async () => {

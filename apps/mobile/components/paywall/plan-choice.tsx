@@ -15,7 +15,7 @@ const perMonth = ({ amount, period }: Plan) => amount / PERIODS[period].months
 export function PlanChoice({ plans, chosen, onChoose }: PlanChoiceProps) {
   const dearest = Math.max(...plans.map(perMonth))
   return (
-    <View role="radiogroup" className="flex-row gap-3">
+    <View role="radiogroup" className="flex-row gap-3 pt-1">
       {plans.map((plan) => {
         const { label, unit } = PERIODS[plan.period]
         const saving = Math.floor((1 - perMonth(plan) / dearest) * 100)
@@ -30,10 +30,12 @@ export function PlanChoice({ plans, chosen, onChoose }: PlanChoiceProps) {
             )}
             onPress={() => onChoose(plan.id)}
           >
-            <View className="mb-2 flex-row flex-wrap items-center justify-between gap-1">
-              <Text className="font-semibold">{label}</Text>
-              {saving > 0 && <Badge label={`−${saving}%`} tone="success" />}
-            </View>
+            {saving > 0 && (
+              <View className="absolute -top-3 right-3">
+                <Badge label={`Save ${saving}%`} tone="success" />
+              </View>
+            )}
+            <Text className="mb-1 font-semibold">{label}</Text>
             <Text className="text-2xl font-bold">{plan.price}</Text>
             <Text variant="muted">a {unit}</Text>
           </Touchable>

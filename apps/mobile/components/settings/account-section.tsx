@@ -20,7 +20,7 @@ export function AccountSection({ account }: AccountSectionProps) {
         <ListRow
           icon={UserRound}
           title="Display name"
-          value={account.displayName ?? "Not set"}
+          subtitle={account.displayName ?? "Add the name that contractors see"}
           onPress={() => setNaming(true)}
         />
         <SwitchRow
