@@ -25,14 +25,21 @@ export function useRemedies(project: OpenProject, { cause, problem }: Holdup) {
 
   function restore(work: UnsentWork[]) {
     const itemIds = work.map(({ id }) => id)
-    editItems(project, itemIds, { deletedAt: null }).catch(notify.error)
+    run(editItems(project, itemIds, { deletedAt: null }))
   }
 
   const edit = (itemId: string) => navigation.navigate("ItemEditor", { projectId, itemId })
 
   /** The lost photo goes first, or it would count against the plan's photos for the item. */
-  function retake({ id, recordIds }: UnsentWork) {
-    discardUnsent(project, recordIds).then(() => edit(id), notify.error)
+  async function retake({ id, recordIds }: UnsentWork) {
+    const confirmed = await confirm({
+      title: "Retake the photo?",
+      message: "What is left of the lost one is discarded.",
+      confirmLabel: "Open the camera",
+    })
+    if (!confirmed) return
+    await discardUnsent(project, recordIds)
+    navigation.navigate("Camera", { projectId, itemId: id })
   }
 
   async function discard(work: UnsentWork[]) {
@@ -61,7 +68,7 @@ export function useRemedies(project: OpenProject, { cause, problem }: Holdup) {
       case "invalid":
         return oneItem && { label: "Edit", icon: Pencil, onPress: () => edit(oneItem.id) }
       case "fileGone":
-        return oneItem && { label: "Retake", icon: Camera, onPress: () => retake(oneItem) }
+        return oneItem && { label: "Retake", icon: Camera, onPress: () => run(retake(oneItem)) }
       case "failed":
         return { label: "Retry", icon: RotateCw, onPress: sendAll }
       default:
@@ -70,10 +77,14 @@ export function useRemedies(project: OpenProject, { cause, problem }: Holdup) {
   }
 
   return (work: UnsentWork[]): MenuAction[] => {
-    const onPress = () => void discard(work).catch(notify.error)
+    const onPress = () => run(discard(work))
     const giveUp = { label: "Discard", icon: Trash2, destructive: true, onPress }
     return [mendFor(work), giveUp].filter((action) => action !== false)
   }
+}
+
+function run(action: Promise<void>): void {
+  action.catch(notify.error)
 }
 
 function summaryOf([first, ...others]: UnsentWork[]): string {

@@ -25,11 +25,12 @@ export function useReview(project: OpenProject, firstItemId?: string) {
   function moveOn() {
     const place = queue.findIndex((waiting) => waiting.submission.id === shownId)
     const next = queue[place + 1] ?? queue.find((waiting) => waiting.submission.id !== shownId)
-    show(next?.submission.id)
+    // She may have turned the page herself while a slow decision was on its way.
+    show((now) => (now === shownId ? next?.submission.id : now))
   }
 
   function noteDecision(made: Submission) {
-    setDecided([...decided, made])
+    setDecided((earlier) => [...earlier, made])
     moveOn()
   }
 

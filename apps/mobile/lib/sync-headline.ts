@@ -2,6 +2,7 @@ import { formatInstant } from "@fixvouch/domain"
 import { CloudAlert, CloudCheck, CloudOff, CloudUpload, Smartphone } from "lucide-react-native"
 import { awaitsSync, type ProjectSummary } from "@/store/summary"
 import type { SyncState } from "@/sync/sync"
+import { syncStanding } from "./sync-standing"
 
 const SAFE = "Your work is safe on this phone."
 
@@ -13,23 +14,15 @@ export function syncHeadline(state: SyncState | null, summaries: ProjectSummary[
   }
 
   const { problem, lastSyncedAt } = state
-  const held = summaries.filter(awaitsSync)
-  if (problem?.code === "signed_out") {
-    return { icon: CloudAlert, title: "You have been signed out", message: SAFE }
+  const whileOffline = summaries.some(awaitsSync) ? SAFE : "Nothing is waiting to be sent."
+  const lastSynced = lastSyncedAt ? `Last synced ${formatInstant(lastSyncedAt)}` : ""
+  const headlines = {
+    signedOut: { icon: CloudAlert, title: "You have been signed out", message: SAFE },
+    offline: { icon: CloudOff, title: "You're offline", message: whileOffline },
+    failed: { icon: CloudAlert, title: "Sync failed", message: `${problem?.message} ${SAFE}` },
+    stuck: { icon: CloudAlert, title: "Some work is not sent", message: SAFE },
+    sending: { icon: CloudUpload, title: "Syncing", message: "You can carry on working." },
+    done: { icon: CloudCheck, title: "Everything is sent", message: lastSynced },
   }
-  if (problem?.code === "offline") {
-    const message = held.length > 0 ? SAFE : "Nothing is waiting to be sent."
-    return { icon: CloudOff, title: "You're offline", message }
-  }
-  if (problem)
-    return { icon: CloudAlert, title: "Sync failed", message: `${problem.message} ${SAFE}` }
-
-  if (held.some(({ unsent }) => unsent.failed + unsent.refused > 0 || unsent.waiting === 0)) {
-    return { icon: CloudAlert, title: "Some work is not sent", message: SAFE }
-  }
-  if (held.length > 0 || !lastSyncedAt) {
-    return { icon: CloudUpload, title: "Syncing", message: "You can carry on working." }
-  }
-  const message = `Last synced ${formatInstant(lastSyncedAt)}`
-  return { icon: CloudCheck, title: "Everything is sent", message }
+  return headlines[syncStanding(state, summaries)]
 }

@@ -40,7 +40,7 @@ export function ShareLinkScreen({ navigation, route }: ScreenProps<"ShareLink">)
     >
       <View className="grow items-center justify-center gap-4 p-4">
         <View className="gap-1">
-          <Text variant="title" numberOfLines={2} className="text-center">
+          <Text variant="heading" className="text-center">
             {link.contractorName}
           </Text>
           <Text className="text-center text-muted-foreground">

@@ -24,7 +24,12 @@ export function SyncScreen({ navigation }: ScreenProps<"Sync">) {
       subtitle={state?.account.email}
       footer={
         state && state.problem?.code !== "signed_out" ? (
-          <Button label={state.problem ? "Try again" : "Sync now"} busy={busy} onPress={sendAll} />
+          <Button
+            label={state.problem ? "Try again" : "Sync now"}
+            variant={state.problem ? "primary" : "secondary"}
+            busy={busy}
+            onPress={sendAll}
+          />
         ) : (
           <Button
             label={state ? "Sign in again" : "Sign in"}

@@ -55,7 +55,8 @@ export async function copyProject(
   const livePhotos = photos.filter((photo) => !photo.deletedAt)
   for (const [index, photo] of livePhotos.entries()) {
     const row = await copyPhoto(source, copy, { ...photo, itemId: newId(photo.itemId) })
-    rows.push(drafts.some(({ id }) => id === photo.itemId) ? { ...row, draft: true } : row)
+    const ofDraft = drafts.some(({ id }) => id === photo.itemId)
+    if (row) rows.push(ofDraft ? { ...row, draft: true } : row)
     onProgress?.(index + 1, livePhotos.length)
   }
 
@@ -64,16 +65,21 @@ export async function copyProject(
   return copy.id
 }
 
+/** A photo with no file here is left out, since it could never be more than a placeholder. */
 async function copyPhoto(
   source: ProjectRef,
   copy: ProjectRef,
   photo: DevicePhoto,
-): Promise<PhotoRow> {
+): Promise<PhotoRow | undefined> {
   const copyImage = (original: boolean) =>
     copy.store.photos.copyFrom(source.store.photos, imageOf(source.id, photo, original), copy.id)
 
+  // Of a colleague's photo that she marked up, the phone may have only the marked copy.
+  const localPath = (await copyImage(true)) ?? (await copyImage(false))
+  if (!localPath) return undefined
+
   const fixed = { ...photo, id: copy.store.newId() }
-  const row = make.newPhotoRow(copy, fixed, await copyImage(true), new Date(photo.createdAt))
+  const row = make.newPhotoRow(copy, fixed, localPath, new Date(photo.createdAt))
   const markupPath = photo.markup && (await copyImage(false))
   return photo.markup && markupPath
     ? withMarkup(copy.store, row, photo.markup.marks, markupPath)

@@ -34,5 +34,6 @@ export function discardUnsent({ store, id }: ProjectRef, recordIds: string[]): P
 
 /** The server has its record and not its file. Unless it is deleted, it stays a placeholder. */
 function isAwaitedPhoto(row: Row): row is PhotoRow {
-  return row.type === "photo" && row.record.version > 0 && !row.record.remoteKey && !row.refusal
+  if (row.type !== "photo" || !row.localPath || row.refusal) return false
+  return row.record.version > 0 && !row.record.remoteKey
 }

@@ -22,7 +22,7 @@ export function EvidenceSide(props: EvidenceSideProps) {
 
   return (
     <View className="flex-1 gap-1.5">
-      <View className="flex-row items-center justify-between">
+      <View className="flex-row items-center gap-2">
         <Text role="heading" variant="label" className="font-semibold">
           {name}
         </Text>

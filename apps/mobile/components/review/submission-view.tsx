@@ -4,6 +4,7 @@ import {
   isEditedSince,
   type PendingReview,
   personName,
+  type Submission,
 } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
 import { HardHat, type LucideIcon, NotebookText, Undo2 } from "lucide-react-native"
@@ -28,6 +29,9 @@ export function SubmissionView({ project, review: { item, submission } }: Submis
   const navigation = useNavigation()
   const { description, location, notes } = submission.snapshot
   const isLong = description.length > LONGEST_HEADING
+  const submitted = `Submitted ${formatInstant(submission.submittedAt)}`
+  const returnedBy = ({ decidedAt, decidedBy }: Submission) =>
+    `${personName(project.people, decidedBy)}, ${decidedAt && formatInstant(decidedAt)}`
 
   return (
     <ScrollView>
@@ -43,15 +47,15 @@ export function SubmissionView({ project, review: { item, submission } }: Submis
         <Remark
           icon={HardHat}
           title={submission.contractorName}
-          at={submission.submittedAt}
+          byline={submission.note ? submitted : `${submitted}, with no note`}
           text={submission.note}
         />
         {earlierReturns(submission, project.submissions).map((round) => (
           <Remark
             key={round.id}
             icon={Undo2}
-            title={`Returned earlier by ${personName(project.people, round.decidedBy)}`}
-            at={round.decidedAt}
+            title="Returned earlier"
+            byline={returnedBy(round)}
             text={round.reason}
           >
             <PhotoGrid
@@ -83,12 +87,12 @@ export function SubmissionView({ project, review: { item, submission } }: Submis
 interface RemarkProps {
   icon: LucideIcon
   title: string
-  at?: string | null
+  byline?: string
   text: string | null
   children?: ReactNode
 }
 
-function Remark({ icon, title, at, text, children }: RemarkProps) {
+function Remark({ icon, title, byline, text, children }: RemarkProps) {
   return (
     <View className="flex-row gap-3">
       <View className="size-9 items-center justify-center rounded-full bg-muted">
@@ -99,7 +103,7 @@ function Remark({ icon, title, at, text, children }: RemarkProps) {
           <Text variant="label" className="font-semibold">
             {title}
           </Text>
-          {at ? <Text variant="caption">{formatInstant(at)}</Text> : null}
+          {byline ? <Text variant="caption">{byline}</Text> : null}
         </View>
         {text ? <Text selectable>{text}</Text> : null}
         {children}

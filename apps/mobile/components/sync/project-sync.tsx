@@ -6,6 +6,7 @@ import { holdupsOf } from "@/lib/holdups"
 import { awaitsSync, type ProjectSummary } from "@/store/summary"
 import { HoldupGroup } from "./holdup-group"
 import { StrandedWork } from "./stranded-work"
+import { UploadProgress } from "./upload-progress"
 
 interface ProjectSyncProps {
   summary: ProjectSummary
@@ -50,7 +51,19 @@ function UnsentWorkOf({ projectId }: { projectId: string }) {
   if (project.summary.removed || (project.project.deletedAt && !deletedHere)) {
     return <StrandedWork project={project} />
   }
-  return holdupsOf(project).map((holdup) => (
-    <HoldupGroup key={holdup.key} project={project} holdup={holdup} />
-  ))
+
+  const unsentIds = new Set(project.unsent.map(({ id }) => id))
+  const photos = project.photos.filter(({ id }) => unsentIds.has(id))
+  return (
+    <>
+      {photos.some(({ uploadState }) => uploadState === "uploading") && (
+        <View className="px-4 pb-2">
+          <UploadProgress photos={photos} />
+        </View>
+      )}
+      {holdupsOf(project).map((holdup) => (
+        <HoldupGroup key={holdup.key} project={project} holdup={holdup} />
+      ))}
+    </>
+  )
 }
