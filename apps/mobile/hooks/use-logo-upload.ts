@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query"
-import { launchImageLibraryAsync } from "expo-image-picker"
+import { pickLogo } from "@/lib/photo-library"
 import { prepareLogo } from "@/lib/prepare-photo"
 import { logoOf } from "@/store/photo-folder"
 import { requireSession, useSession } from "./use-session"
@@ -10,9 +10,9 @@ export function useLogoUpload(brandOwnerId: string, onUploaded: (logoKey: string
   return useMutation({
     async mutationFn() {
       const { api, sync } = requireSession(session)
-      const [picked] = (await launchImageLibraryAsync({ mediaTypes: "images" })).assets ?? []
+      const picked = await pickLogo()
       if (!picked) return
-      const { remoteKey } = await api.uploadImage({ brandOwnerId }, await prepareLogo(picked.uri))
+      const { remoteKey } = await api.uploadImage({ brandOwnerId }, await prepareLogo(picked))
       await sync.downloads.fetch(logoOf(remoteKey), "print")
       onUploaded(remoteKey)
     },

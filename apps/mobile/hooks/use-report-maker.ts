@@ -55,7 +55,7 @@ export function useReportMaker(project: OpenProject) {
     if (signal.aborted) return
 
     stop()
-    if (!report) return
+    if (!report || !navigation.isFocused()) return
     finishedReport.setState(report)
     navigation.navigate("ReportPreview")
   }

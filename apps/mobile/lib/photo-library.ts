@@ -43,6 +43,13 @@ export async function pickFromLibrary(target: PhotoTarget, room: number) {
   }
 }
 
+export async function pickLogo(): Promise<string | undefined> {
+  // Otherwise an interrupted pick would put the logo on the item that last took photos.
+  await AsyncStorage.removeItem(STORAGE_KEY)
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" })
+  return assets?.[0]?.uri
+}
+
 /** Android may close the app's screens while its picker is open, and keeps what was picked. */
 export async function interruptedPick() {
   const result = await getPendingResultAsync()

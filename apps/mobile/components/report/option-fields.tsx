@@ -5,7 +5,7 @@ import {
   reportOptionsSchema,
   reportScopes,
 } from "@fixvouch/report"
-import { HardHat, MapPin, Signature } from "lucide-react-native"
+import { Check, HardHat, MapPin, Plus, Signature } from "lucide-react-native"
 import { View } from "react-native"
 import { Chip, ChipRow, Field, PillTabs, Separator, SwitchRow } from "@/components/ui"
 import { ScopeRow } from "./scope-row"
@@ -42,6 +42,7 @@ export function OptionFields({ records, options, onChange }: OptionFieldsProps) 
               <Chip
                 key={status}
                 label={STATUS_LABELS[status]}
+                icon={statuses.includes(status) ? Check : Plus}
                 selected={statuses.includes(status)}
                 onPress={() => toggle(status)}
               />

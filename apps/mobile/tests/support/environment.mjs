@@ -3,10 +3,11 @@ import { register } from "tsx/esm/api"
 
 register({ tsconfig: false })
 
-/** The backend cannot load among the phone's modules, so it loads out here and is handed in. */
+/** The backend and pdf.js cannot load among the phone's modules, so they are handed in. */
 export default class extends ReactNativeEnvironment {
   async setup() {
     await super.setup()
     this.global.loadBackend = () => import("./backend.mts")
+    this.global.loadPdfReader = () => import("../../../../packages/report/tests/read-pdf.ts")
   }
 }

@@ -31,6 +31,9 @@ jest.mock("react-native-view-shot", () => require("./camera").viewShot)
 // The preset's `randomUUID` answers undefined, with which every id would equal every other.
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
 
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
+jest.mock("expo/dom/internal", () => ({ WebView: "WebView" }))
+
 // Nothing has a size under Jest, and FlashList draws only the rows that fit.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 390, height })

@@ -1,8 +1,8 @@
 import type { PDFDocumentProxy } from "pdfjs-dist"
 import { useEffect, useRef } from "react"
 
-// Sharp at the largest zoom that a phone needs for the report's smallest type.
-const CANVAS_WIDTH = 1600
+// Finer than the screen, so that a zoom needs no redrawing, but no more than 15 MB a page.
+const CANVAS_WIDTH = Math.min(1600, 2 * screen.width * devicePixelRatio)
 
 interface PdfPageProps {
   pdf: PDFDocumentProxy
