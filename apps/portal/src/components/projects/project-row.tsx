@@ -20,7 +20,7 @@ export function ProjectRow({ listing: { project, role, counts } }: { listing: Pr
       {counts.awaiting_review > 0 && (
         <Badge tone="warning">{counts.awaiting_review} to review</Badge>
       )}
-      <div className="w-44 @4xl:w-64">
+      <div className="w-44 @max-md:grow @4xl:w-64">
         <p className="mb-1.5 flex justify-between text-xs tabular-nums">
           <span className="text-muted-foreground">
             {total > 0 ? `${outstanding} open of ${total}` : "No items yet"}

@@ -45,7 +45,7 @@ export function RegisterTable({ rows, view, onChangeView, selection }: RegisterT
       role="table"
       aria-label="Items"
       aria-rowcount={rows.length + 1}
-      className="relative flex-1 overflow-y-auto [overflow-anchor:none]"
+      className="relative flex-1 overflow-y-auto bg-background will-change-scroll contain-strict [overflow-anchor:none]"
     >
       <div
         role="rowgroup"
@@ -54,7 +54,7 @@ export function RegisterTable({ rows, view, onChangeView, selection }: RegisterT
       >
         <HeaderRow view={view} onChangeView={onChangeView} selection={selection} />
       </div>
-      <div role="rowgroup" className="mb-28" style={bodyStyle}>
+      <div role="rowgroup" className="mb-28 *:contain-strict" style={bodyStyle}>
         {inSight.map(({ row, index }) => {
           if (!isItem(row))
             return (

@@ -1,6 +1,7 @@
 import type { PlanLimit } from "@fixvouch/domain"
 import type { ReactNode } from "react"
 import type { FieldValues } from "react-hook-form"
+import { useBeforeUnload } from "react-router"
 import { LimitBanner } from "./banner"
 import { Button } from "./button"
 import { DISCARD_QUESTION, useConfirm } from "./confirm"
@@ -30,6 +31,7 @@ export function FormDialog<Values extends FieldValues, Parsed>({
 }: FormDialogProps<Values, Parsed>) {
   const confirm = useConfirm()
   const { isDirty } = form.formState
+  useBeforeUnload((event) => isDirty && event.preventDefault())
 
   async function cancel() {
     if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose()

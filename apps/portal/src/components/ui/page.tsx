@@ -18,7 +18,7 @@ export function Page({ title, subtitle, actions, children }: PageProps) {
           <h1 className="truncate text-base font-semibold">{title}</h1>
           {subtitle && <p className="flex-1 truncate text-muted-foreground">{subtitle}</p>}
         </div>
-        {actions}
+        <div className="flex flex-wrap gap-2">{actions}</div>
       </header>
       {children}
     </>
