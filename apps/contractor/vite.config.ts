@@ -1,9 +1,10 @@
 import { defineConfig } from "vite"
+import { compression } from "vite-plugin-compression2"
 import { viteSingleFile } from "vite-plugin-singlefile"
 
 export default defineConfig({
   // On a weak signal a round trip costs more than the whole script, so the page is one file.
-  plugins: [viteSingleFile()],
+  plugins: [viteSingleFile(), compression({ algorithms: ["brotliCompress"] })],
   // The first versions that draw a photo upright on a canvas.
   build: { target: ["chrome81", "ios13.4"], modulePreload: false },
   css: {

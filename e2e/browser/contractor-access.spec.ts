@@ -5,6 +5,7 @@ import { editOf, newPhoto } from "../../apps/backend/tests/support/changes"
 import {
   enterPin,
   photoFile,
+  press,
   sentLink,
   startAnswer,
   test,
@@ -113,6 +114,13 @@ test("Acceptance 9: a revoked link is no longer active, and its item is open", a
   await page.reload()
   await expect(page.getByRole("heading")).toHaveText("This link is no longer active.")
   expect((await sent.records()).items).toMatchObject([{ status: "open" }])
+})
+
+test("an answer that comes after a revoke is said not to be sent", async ({ page, server }) => {
+  await (await startAnswer(page, server)).revoke()
+  await press(page, "Submit")
+  await press(page, "Submit anyway")
+  await expect(page.getByText("Your answer to #1 was not sent.")).toBeVisible()
 })
 
 test("an address without its token is no longer active", async ({ page }) => {

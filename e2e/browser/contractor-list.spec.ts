@@ -95,7 +95,7 @@ test("returned work below a long list is one tap away", async ({ page, server })
   await sent.returnWork(await (await openLink(sent)).submit(sent.itemIds[7]), "Grout is missing")
   await page.goto(sent.url)
   await page.getByText("See why").click()
-  await expect(page.getByText("Returned: Grout is missing").first()).toBeInViewport()
+  await expect(page.getByText("Returned: Grout is missing")).toBeInViewport()
 })
 
 test("printing first loads the photos that he has not scrolled to", async ({ page, server }) => {

@@ -142,6 +142,13 @@ test("opening one link does not open another", async () => {
   expect(problem.code).toBe("pin_needed")
 })
 
+test("a link can be opened 1,000 times in 15 minutes", async () => {
+  const browser = await openLink(await linkedProject(user))
+  await server.context.db.query("update rate_limits set points = 999 where key like 'openings %'")
+  await browser.open()
+  expect((await problemOf(browser.open())).code).toBe("rate_limited")
+})
+
 test("an unknown token is no longer active", async () => {
   expect(await problemOf(openLink({ url: `${server.url}/link#nonsense` }))).toEqual(INACTIVE)
 })

@@ -123,6 +123,14 @@ test("a return that he has already answered is not mailed", async () => {
   expect(mailsTo(contactEmail)).toEqual([])
 })
 
+test("an item that is returned twice is in the mail once", async () => {
+  const { contactEmail, submitAndReturn } = await site()
+  await submitAndReturn(0)
+  await submitAndReturn(0)
+  await after({ minutes: 5 })
+  expect(subjectsTo(contactEmail)).toEqual(["Harbour View: 1 item returned"])
+})
+
 test("both mails go out once the mail server is back", async () => {
   const { user, contactEmail, submit, submitAndReturn } = await site()
   await server.inbox.stop()

@@ -1,17 +1,22 @@
 import { hash } from "node:crypto"
 import { readFile } from "node:fs/promises"
+import { fileURLToPath } from "node:url"
 import { Router } from "express"
 import { pageHeaders } from "./page-headers"
 
-const file = new URL("../../../contractor/dist/index.html", import.meta.url)
+const file = fileURLToPath(new URL("../../../contractor/dist/index.html", import.meta.url))
 
 /** The same file for every link, so a chat app's preview learns nothing and opens nothing. */
 export function contractorPage(): Router {
   return Router().get("/link", async (request, response) => {
     const html = await readFile(file, "utf8")
+    // The build packs it tighter than there is time for during a request.
+    const packed = request.acceptsEncodings("br") && (await readFile(`${file}.br`))
+    if (packed) response.set("Content-Encoding", "br")
+    response.type("html").set({ "Cache-Control": "no-cache", ETag: `W/"${hash("sha256", html)}"` })
+
     const sources = { scriptSrc: hashesOf(html, "script"), styleSrc: hashesOf(html, "style") }
-    response.set({ "Cache-Control": "no-cache", ETag: `W/"${hash("sha256", html)}"` })
-    pageHeaders(sources)(request, response, () => response.send(html))
+    pageHeaders(sources)(request, response, () => response.send(packed || html))
   })
 }
 

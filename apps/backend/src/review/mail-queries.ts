@@ -35,20 +35,10 @@ export function findNewWork(sql: Sql, since: Date) {
   )
 }
 
-/** True for the one process that gets to send her digest now. */
-export async function claimDigest(sql: Sql, email: string, since: Date, now: Date) {
-  const claimed = await sql.query(
-    `update users set digest_at = $3
-     where email = $1 and deleted_at is null and (digest_at is null or digest_at <= $2)
-     returning id`,
-    [email, since, now],
-  )
-  return claimed.length > 0
-}
-
-export async function releaseDigest(sql: Sql, email: string) {
-  await sql.query("update users set digest_at = null where email = $1 and deleted_at is null", [
+export async function markDigestSent(sql: Sql, email: string, now: Date) {
+  await sql.query("update users set digest_at = $2 where email = $1 and deleted_at is null", [
     email,
+    now,
   ])
 }
 
@@ -88,7 +78,9 @@ export function findReturnedWork(sql: Sql, linkId: string, now: Date) {
        description, location, reason, decided_at, contact_email,
        (items.return_reason, items.contractor_id) is not distinct from (reason, links.contractor_id)
          and num_nonnulls(items.deleted_at, projects.deleted_at, contractors.deleted_at) = 0
-         as stands,
+         and submitted_at = (
+           select max(submitted_at) from submissions where link_id = $1 and item_id = items.id
+         ) as stands,
        (select holder.id from link_items join contractor_links as holder on holder.id = link_id
         where item_id = items.id and live and holder.revoked_at is null and holder.expires_at > $2
           and (holder.project_id, holder.contractor_id) = (links.project_id, links.contractor_id)

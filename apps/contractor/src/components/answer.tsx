@@ -2,6 +2,7 @@ import type { VisitItem } from "@fixvouch/api"
 import { MAX_LENGTH } from "@fixvouch/domain"
 import { CloudOff } from "lucide-preact"
 import { useState } from "preact/hooks"
+import { rememberPlace } from "../lib/use-jump"
 import { addPhotos, submit } from "../link/actions"
 import { changeDraft, discardDraft, draftOf, photosOf, survivesReload } from "../link/drafts"
 import { carryOn } from "../link/exchange"
@@ -23,6 +24,7 @@ export function Answer({ linkId, item }: AnswerProps) {
 
   function send(excuse?: string) {
     setDeclining(false)
+    rememberPlace(null)
     submit(linkId, item, [excuse, draft?.note].filter(Boolean).join("\n"))
   }
 

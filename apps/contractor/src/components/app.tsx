@@ -1,9 +1,10 @@
 import type { Problem } from "@fixvouch/api"
 import { INACTIVE_LINK_MESSAGE } from "@fixvouch/domain"
 import { Unlink, WifiOff } from "lucide-preact"
+import { draftOf } from "../link/drafts"
 import { carryOn } from "../link/exchange"
 import { barrier, trouble, visit } from "../link/visit"
-import { MessageScreen } from "./message-screen"
+import { Brand, MessageScreen } from "./message-screen"
 import { LockedScreen, PinScreen } from "./pin-screen"
 import { Skeleton } from "./skeleton"
 import { WorkScreen } from "./work-screen"
@@ -13,10 +14,13 @@ export function App() {
   if (visit.value) return <WorkScreen visit={visit.value} />
   if (trouble.value) return <TroubleScreen problem={trouble.value} />
   return (
-    <main>
-      <h1 class="unseen">Your work list</h1>
-      <Skeleton rows={4} />
-    </main>
+    <>
+      <Brand />
+      <main>
+        <h1 class="unseen">Your work list</h1>
+        <Skeleton rows={4} />
+      </main>
+    </>
   )
 }
 
@@ -26,10 +30,19 @@ interface ProblemProps {
 
 function BarrierScreen({ problem }: ProblemProps) {
   if (problem.code === "link_locked") return <LockedScreen problem={problem} />
-  if (problem.code !== "link_inactive") return <PinScreen problem={problem} />
+  return problem.code === "link_inactive" ? <InactiveScreen /> : <PinScreen problem={problem} />
+}
+
+function InactiveScreen() {
+  const unsent = visit.value?.items.filter((item) => draftOf(item.id)?.submission) ?? []
   return (
     <MessageScreen icon={Unlink} title={INACTIVE_LINK_MESSAGE}>
-      <p>Ask the person who sent it for a new one. Work that you have submitted is kept.</p>
+      <p>Ask the person who sent it for a new one.</p>
+      {unsent.length > 0 && (
+        <div class="callout warning">
+          Your answer to {unsent.map((item) => `#${item.number}`).join(", ")} was not sent.
+        </div>
+      )}
     </MessageScreen>
   )
 }

@@ -11,15 +11,21 @@ interface MessageScreenProps {
 export function MessageScreen({ icon: Icon, title, children }: MessageScreenProps) {
   return (
     <>
-      <header class="brand">
-        <img src={mark} alt="" width={28} height={28} />
-        FixVouch
-      </header>
+      <Brand />
       <main class="message">
         <Icon />
         <h1>{title}</h1>
         {children}
       </main>
     </>
+  )
+}
+
+export function Brand() {
+  return (
+    <header class="brand">
+      <img src={mark} alt="" width={28} height={28} />
+      FixVouch
+    </header>
   )
 }

@@ -1,6 +1,7 @@
 import type { Problem } from "@fixvouch/api"
 import { KeyRound, Lock } from "lucide-preact"
 import { useEffect, useRef, useState } from "preact/hooks"
+import { twoDigits } from "../lib/dates"
 import { knock } from "../link/exchange"
 import { MessageScreen } from "./message-screen"
 
@@ -72,7 +73,7 @@ export function LockedScreen({ problem }: PinScreenProps) {
     <MessageScreen icon={Lock} title="This link is locked">
       <p>There were too many wrong PINs. You can try again in</p>
       <div class="countdown" role="timer">
-        {Math.floor(secondsLeft / 60)}:{String(secondsLeft % 60).padStart(2, "0")}
+        {Math.floor(secondsLeft / 60)}:{twoDigits(secondsLeft % 60)}
       </div>
     </MessageScreen>
   )

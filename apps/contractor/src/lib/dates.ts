@@ -1,22 +1,23 @@
-// The domain's date helpers need date-fns, which is too heavy for this page.
-const DAY = { day: "numeric", month: "short", year: "numeric" } as const
-const dayFormat = new Intl.DateTimeFormat("en-GB", DAY)
-const instantFormat = new Intl.DateTimeFormat("en-GB", {
-  ...DAY,
-  hour: "2-digit",
-  minute: "2-digit",
-})
+// Dates as the domain writes them. Its date-fns is too heavy for this page, and starting Intl's
+// formatter holds up the first rows on an old phone.
+const MONTHS = ["Jan", "Feb", "Mar", "Apr", "May", "Jun", "Jul", "Aug", "Sep", "Oct", "Nov", "Dec"]
+
+export function twoDigits(number: number): string {
+  return String(number).padStart(2, "0")
+}
+
+/** The calendar day that a moment falls on where the phone is, as `YYYY-MM-DD`. */
+export function dayOf(moment: Date): string {
+  return [moment.getFullYear(), moment.getMonth() + 1, moment.getDate()].map(twoDigits).join("-")
+}
 
 export function formatDay(day: string): string {
-  return dayFormat.format(new Date(`${day}T12:00:00`))
+  const [year, month = 1, date] = day.split("-").map(Number)
+  return `${date} ${MONTHS[month - 1]} ${year}`
 }
 
 export function formatInstant(instant: string): string {
-  return instantFormat.format(new Date(instant))
-}
-
-/** The calendar day where the phone is, as `YYYY-MM-DD`. */
-export function today(): string {
-  const now = new Date()
-  return new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10)
+  const moment = new Date(instant)
+  const time = [moment.getHours(), moment.getMinutes()].map(twoDigits).join(":")
+  return `${formatDay(dayOf(moment))}, ${time}`
 }

@@ -24,6 +24,6 @@ export function useJump(isComplete: boolean): void {
 }
 
 /** Opening the camera can reload the page, which then comes back to this element. */
-export function rememberPlace(id: string): void {
+export function rememberPlace(id: string | null): void {
   history.replaceState(id, "")
 }

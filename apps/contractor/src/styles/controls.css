@@ -69,6 +69,7 @@ label.button:focus-within {
     /* An iPhone zooms in on a field with smaller text. */
     font-size: 1rem;
     font-weight: 400;
+    outline-offset: -1px;
     resize: vertical;
   }
 
@@ -80,6 +81,7 @@ label.button:focus-within {
 
   [aria-invalid="true"] {
     border-color: var(--color-danger);
+    outline-color: var(--color-danger);
   }
 }
 
