@@ -1,3 +1,5 @@
+-- Every foreign key has an index, or deleting a parent row would search all of its kind of child.
+
 -- Accounts
 
 create table users (
@@ -90,6 +92,8 @@ create table projects (
   check (num_nonnulls(owner_user_id, owner_company_id) = 1)
 );
 create index on projects (owner_id);
+create index on projects (owner_user_id);
+create index on projects (owner_company_id);
 
 -- After a restore from a backup, version numbers are handed out again. The tag tells them apart.
 create table project_versions (
@@ -105,6 +109,7 @@ create table project_people (
   user_id uuid references users on delete cascade,
   primary key (project_id, user_id)
 );
+create index on project_people (user_id);
 
 create table contractors (
   project_id uuid references projects on delete cascade,
@@ -146,6 +151,8 @@ create table items (
   foreign key (project_id, contractor_id) references contractors
 );
 create index on items (project_id, version, id);
+create index on items (contractor_id, project_id) where contractor_id is not null;
+create index on items (created_by);
 
 create table item_events (
   project_id uuid,
@@ -160,6 +167,8 @@ create table item_events (
   foreign key (project_id, item_id) references items on delete cascade
 );
 create index on item_events (project_id, version, id);
+create index on item_events (item_id, project_id);
+create index on item_events (actor_id);
 
 -- Links and submissions
 
@@ -180,6 +189,8 @@ create table contractor_links (
   unique (project_id, id),
   foreign key (project_id, contractor_id) references contractors
 );
+create index on contractor_links (contractor_id, project_id);
+create index on contractor_links (created_by);
 
 -- Each sharing of a link has a token of its own, as a hash cannot be shared again.
 create table link_tokens (
@@ -235,6 +246,8 @@ create table submissions (
   check ((decision = 'returned') = (reason is not null))
 );
 create index on submissions (project_id, version, id);
+create index on submissions (item_id, project_id);
+create index on submissions (decided_by);
 create index on submissions (link_id, item_id);
 create index on submissions (link_id) where mail_due;
 create unique index one_pending_submission on submissions (item_id, project_id)
@@ -242,7 +255,7 @@ create unique index one_pending_submission on submissions (item_id, project_id)
 
 -- Photos and their files
 
--- A row is written before its files and removed after them, so the sweep can find every file.
+-- A row is written before its files, so the sweep can find every file.
 create table media (
   key uuid primary key,
   project_id uuid references projects on delete set null,
@@ -262,6 +275,11 @@ create index on media (link_id, item_id) where link_id is not null;
 
 alter table users add foreign key (brand_logo_key) references media;
 alter table companies add foreign key (brand_logo_key) references media;
+create index on users (brand_logo_key) where brand_logo_key is not null;
+create index on companies (brand_logo_key) where brand_logo_key is not null;
+
+-- Keys that have left `media`, and whose files have yet to be removed.
+create table discarded_media (key uuid primary key);
 
 create table photos (
   project_id uuid,
@@ -287,6 +305,7 @@ create table photos (
 );
 create index on photos (project_id, version, id);
 create index on photos (item_id, project_id);
+create index on photos (submission_id, project_id) where submission_id is not null;
 create index on photos (remote_key) where remote_key is not null;
 create index on photos (markup_key) where markup_key is not null;
 

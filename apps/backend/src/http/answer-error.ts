@@ -9,11 +9,16 @@ export const answerError: ErrorRequestHandler = (error: unknown, request, respon
   // Cutting the connection is the only way left to say that the answer is not whole.
   if (response.headersSent) return void response.destroy()
   if (problem.retryAfterSeconds) response.set("Retry-After", String(problem.retryAfterSeconds))
+  // A file that could not be sent has set these headers already.
+  response.type("json").set("Cache-Control", "no-store")
   response.status(status).json({ error: problem })
 }
 
 function asApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error
   if (error instanceof URIError) return new ApiError("invalid", "The address is not well formed.")
+  if (error instanceof Error && "status" in error && [412, 416].includes(Number(error.status))) {
+    return new ApiError("invalid", "The file does not meet the request's Range or If- header.")
+  }
   return new ApiError("internal", "Something went wrong on the server. Try again in a moment.")
 }

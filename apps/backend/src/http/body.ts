@@ -1,49 +1,58 @@
 // Bodies are read only when a route asks, which is after it has checked the caller.
-import { promisify } from "node:util"
-import { gunzip } from "node:zlib"
+import { buffer } from "node:stream/consumers"
 import { ApiError } from "@fixvouch/api"
-import express, { type Request, type Response } from "express"
+import type { Request, Response } from "express"
 
 export interface Exchange {
   request: Request
   response: Response
 }
 
-const MEGABYTE = 1024 * 1024
-const MAX_JSON_BYTES = MEGABYTE
-const MAX_PUSH_BYTES = 16 * MEGABYTE
+const KILOBYTE = 1024
+export const MEGABYTE = 1024 * KILOBYTE
+export const MAX_JSON_BYTES = 256 * KILOBYTE
 
-export async function readBytes({ request, response }: Exchange, limit: number): Promise<Buffer> {
-  // The parser would take in the whole body before it refused.
+export async function* chunksOf({ request }: Exchange, limit: number): AsyncGenerator<Buffer> {
   if (Number(request.get("Content-Length")) > limit) throw tooLarge(limit)
+  const chunks: AsyncIterable<Buffer> = request.iterator({ destroyOnReturn: false })
+  let size = 0
   try {
-    await promisify(express.raw({ type: () => true, limit }))(request, response)
-  } catch (error) {
-    if (error instanceof Error && "limit" in error) throw tooLarge(limit)
+    for await (const chunk of chunks) {
+      size += chunk.length
+      if (size > limit) break
+      yield chunk
+    }
+  } catch {
     throw new ApiError("invalid", "The request's body did not arrive whole. Send it again.")
+  } finally {
+    // Many clients read no refusal until they have sent everything, so the rest is thrown away.
+    request.resume()
   }
-  return Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0)
+  if (size > limit) throw tooLarge(limit)
 }
 
-export async function readJson(exchange: Exchange, mayBeGzip = false): Promise<unknown> {
-  const limit = mayBeGzip ? MAX_PUSH_BYTES : MAX_JSON_BYTES
-  let bytes = await readBytes(exchange, limit)
+export async function readJson(exchange: Exchange): Promise<object> {
+  const bytes = await buffer(chunksOf(exchange, MAX_JSON_BYTES))
   if (bytes.length === 0) return {}
-
-  // A form on another site cannot send these types, so it cannot act through a visitor's browser.
-  const gzipped = mayBeGzip && exchange.request.is("application/gzip")
-  if (!gzipped && !exchange.request.is("json")) {
-    throw new ApiError("invalid", "Content-Type must be application/json.")
-  }
-  try {
-    if (gzipped) bytes = await promisify(gunzip)(bytes, { maxOutputLength: limit })
-    return JSON.parse(bytes.toString())
-  } catch (error) {
-    if (error instanceof RangeError) throw tooLarge(limit)
-    throw new ApiError("invalid", "The request's body is not valid JSON.")
-  }
+  requireJsonType(exchange)
+  return parseJson(bytes.toString(), "The request's body")
 }
 
-function tooLarge(limit: number): ApiError {
-  return new ApiError("too_large", `That is too large. The limit is ${limit / MEGABYTE} MB.`)
+/** A form on another site cannot send this type, so it cannot act through a visitor's browser. */
+export function requireJsonType({ request }: Exchange): void {
+  if (!request.is("json")) throw new ApiError("invalid", "Content-Type must be application/json.")
+}
+
+export function parseJson(text: string, name: string): object {
+  try {
+    if (text.trimStart().startsWith("{")) return JSON.parse(text)
+  } catch {
+    throw new ApiError("invalid", `${name} is not valid JSON.`)
+  }
+  throw new ApiError("invalid", `${name} must be a JSON object.`)
+}
+
+export function tooLarge(limit: number): ApiError {
+  const size = limit < MEGABYTE ? `${limit / KILOBYTE} KB` : `${limit / MEGABYTE} MB`
+  return new ApiError("too_large", `That is too large. The limit is ${size}.`)
 }

@@ -3,6 +3,7 @@ import type { z } from "zod"
 import type { Caller, Context } from "../context"
 import { authenticate } from "../sign-in/sessions"
 import { type Exchange, readJson } from "./body"
+import { withPackedJson } from "./packed-json"
 import { parseInput } from "./parse-input"
 
 /** A route under `/api`. */
@@ -29,10 +30,12 @@ export function routeFor<Who>(identify: (context: Context, exchange: Exchange) =
     async handle(context, exchange) {
       const { request, response } = exchange
       const who = await identify(context, exchange)
-      const hasBody = method !== "get" && method !== "delete"
-      const sent = hasBody ? await readJson(exchange, gzip) : request.query
-      const parsed = parseInput(input, Object.assign({}, sent, request.params))
-      response.json(await operation(who, parsed, exchange))
+      const run = (sent: object) =>
+        operation(who, parseInput(input, { ...sent, ...request.params }), exchange)
+
+      if (method === "get" || method === "delete") response.json(await run(request.query))
+      else if (gzip) response.json(await withPackedJson(exchange, run))
+      else response.json(await run(await readJson(exchange)))
     },
   })
 }

@@ -3,9 +3,12 @@ import { findOwnerRole } from "../accounts/queries"
 import type { Context } from "../context"
 import type { Exchange } from "../http/body"
 import { requireAccess, requirePermission } from "../projects/access"
+import { type RateLimit, spend } from "../rate-limits"
 import { authenticate, sessionToken } from "../sign-in/sessions"
 import { canSeePhoto, visitorOf } from "../visits/visitor"
 import { type MediaOwner, userCanSee } from "./queries"
+
+const UPLOADS: RateLimit = { name: "photos today", max: 20_000, minutes: 24 * 60 }
 
 export async function requireUploader(
   context: Context,
@@ -18,6 +21,7 @@ export async function requireUploader(
   } else {
     requirePermission(await findOwnerRole(db, target.brandOwnerId, user.id), "editBranding")
   }
+  await spend(context, UPLOADS, user.id)
   return target
 }
 

@@ -1,15 +1,21 @@
 import { availableParallelism } from "node:os"
 import { ApiError } from "@fixvouch/api"
-import { PHOTO_FORMATS, type PhotoSize } from "@fixvouch/domain"
+import { MAX_PHOTO_BYTES, PHOTO_FORMATS, type PhotoSize } from "@fixvouch/domain"
 import pLimit from "p-limit"
 import sharp from "sharp"
+import type { Exchange } from "../http/body"
+import { type LargeBody, withLargeBody } from "../http/large-body"
 
 const MAX_MEGAPIXELS = 64
-const FORMATS = ["jpeg", "png", "webp"]
+// Told by their first bytes, so that sharp's readers of SVG and other formats never see a file.
+const JPEG_PNG_OR_WEBP = /^(\xFF\xD8|\x89PNG|RIFF.{4}WEBP)/s
 
 // Image work shares Node's four worker threads with gzip and files. It gets two at most, and half
 // the cores, so that a burst of uploads does not stall sync.
-const inTurn = pLimit(availableParallelism() >= 4 ? 2 : 1)
+const PHOTO: LargeBody = {
+  maxBytes: MAX_PHOTO_BYTES,
+  inTurn: pLimit(availableParallelism() >= 4 ? 2 : 1),
+}
 sharp.concurrency(1)
 sharp.cache(false)
 
@@ -19,25 +25,24 @@ export interface PreparedImage {
   height: number
 }
 
-/** Upright JPEGs of every size. Encoding anew drops all metadata, the location included. */
-export function prepareImage(bytes: Buffer): Promise<PreparedImage> {
-  return inTurn(async () => {
-    const { format, width, height } = await readHeader(bytes).catch(refuseAsNoPhoto)
-    if (!FORMATS.includes(format)) refuseAsNoPhoto()
-    if (width * height > MAX_MEGAPIXELS * 1_000_000) {
-      throw new ApiError("too_large", `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`)
-    }
-
-    const full = await encode(bytes, "full").catch(refuseAsNoPhoto)
-    const print = await encode(full.data, "print")
-    const thumb = await encode(print.data, "thumb")
-    const jpegs = { full: full.data, print: print.data, thumb: thumb.data }
-    return { jpegs, width: full.info.width, height: full.info.height }
-  })
+/** The request's body as upright JPEGs of every size. */
+export function readImage(exchange: Exchange): Promise<PreparedImage> {
+  return withLargeBody(exchange, PHOTO, prepareImage)
 }
 
-async function readHeader(bytes: Buffer) {
-  return sharp(bytes, { limitInputPixels: false }).metadata()
+/** Encoding anew drops all metadata, the location included. */
+async function prepareImage(bytes: Buffer): Promise<PreparedImage> {
+  if (!JPEG_PNG_OR_WEBP.test(bytes.toString("latin1", 0, 12))) refuseAsNoPhoto()
+  const header = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuseAsNoPhoto)
+  if (header.width * header.height > MAX_MEGAPIXELS * 1_000_000) {
+    throw new ApiError("too_large", `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`)
+  }
+
+  const full = await encode(bytes, "full").catch(refuseAsNoPhoto)
+  const print = await encode(full.data, "print")
+  const thumb = await encode(print.data, "thumb")
+  const jpegs = { full: full.data, print: print.data, thumb: thumb.data }
+  return { jpegs, width: full.info.width, height: full.info.height }
 }
 
 function encode(bytes: Buffer, size: PhotoSize) {

@@ -48,20 +48,31 @@ export async function userCanSee(sql: Sql, key: string, userId: string): Promise
  * Images that no record names, if they are old or their owner is gone. A contractor's upload is
  * kept for as long as he can still submit it.
  */
-export async function deleteUnnamedMedia(sql: Sql, uploadedBefore: Date, now: Date) {
-  const rows = await sql.query<{ key: string }>(
-    `delete from media
-     where not exists (select from named_media where named_media.key = media.key)
-       and not exists (
-         select from contractor_links
-         where id = media.link_id and upload_id is not null and revoked_at is null and expires_at > $2
-       )
-       and (
-         created_at < $1
-         or project_id is null and not exists (select from plans where owner_id = brand_owner_id)
-       )
-     returning key`,
+export async function discardUnnamedMedia(sql: Sql, uploadedBefore: Date, now: Date) {
+  await sql.query(
+    `with unnamed as (
+       select key from media
+       where created_at < $1 or project_id is null
+         and not exists (select from users where id = brand_owner_id)
+         and not exists (select from companies where id = brand_owner_id)
+       except
+       select key from media join contractor_links as links on links.id = link_id
+       where upload_id is not null and revoked_at is null and expires_at > $2
+       except
+       select key from named_media
+     ), deleted as (
+       delete from media where key = any(array(select key from unnamed)) returning key
+     )
+     insert into discarded_media select key from deleted`,
     [uploadedBefore, now],
   )
+}
+
+export async function findSomeDiscarded(sql: Sql): Promise<string[]> {
+  const rows = await sql.query<{ key: string }>("select key from discarded_media limit 1000")
   return rows.map((row) => row.key)
+}
+
+export async function forgetDiscarded(sql: Sql, keys: string[]) {
+  await sql.query("delete from discarded_media where key = any($1)", [keys])
 }

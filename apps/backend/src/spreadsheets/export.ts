@@ -1,6 +1,5 @@
 import type { endpoints } from "@fixvouch/api"
-import { filterItems, punchListFileName } from "@fixvouch/domain"
-import { writeSpreadsheet } from "@fixvouch/spreadsheet"
+import { punchListFileName } from "@fixvouch/domain"
 import type { z } from "zod"
 import type { Caller } from "../context"
 import { noSuchProject, requireAccess } from "../projects/access"
@@ -8,6 +7,7 @@ import { findProject } from "../projects/project-queries"
 import { spend } from "../rate-limits"
 import { inTurn, SPREADSHEET_RATE } from "./limits"
 import { findRegister } from "./queries"
+import { writeInThread } from "./thread"
 
 export async function exportRegister(
   caller: Caller,
@@ -19,9 +19,8 @@ export async function exportRegister(
   const project = await findProject(db, projectId)
   if (!project) throw noSuchProject()
 
-  const bytes = await inTurn(async () => {
-    const { items, contractors } = await findRegister(db, projectId)
-    return writeSpreadsheet(format, filterItems(items, filter, today), contractors)
-  })
+  const bytes = await inTurn(async () =>
+    writeInThread({ ...(await findRegister(db, projectId)), format, filter, today }),
+  )
   return { name: punchListFileName(project, today, format), bytes }
 }

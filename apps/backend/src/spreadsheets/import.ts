@@ -7,7 +7,6 @@ import {
   type Contractor,
   type SheetItem,
 } from "@fixvouch/domain"
-import { readSpreadsheet, SheetError } from "@fixvouch/spreadsheet"
 import type { z } from "zod"
 import type { Caller } from "../context"
 import { isUnlimited } from "../plans/queries"
@@ -17,9 +16,10 @@ import { saveContractors } from "../projects/contractor-queries"
 import { countItems, findTakenNumbers, saveItems } from "../projects/item-queries"
 import { type ProjectWrite, writeProject } from "../projects/write-project"
 import { spend } from "../rate-limits"
-import { inTurn, SPREADSHEET_RATE } from "./limits"
+import { SPREADSHEET_RATE } from "./limits"
 import { contractorFinder, findExisting } from "./match"
 import { findRegister, type Register } from "./queries"
+import { readInThread } from "./thread"
 
 export type ImportInput = z.output<typeof endpoints.importSpreadsheet.input>
 
@@ -32,7 +32,7 @@ export async function requireImporter(caller: Caller, projectId: string): Promis
 }
 
 export async function previewImport({ db }: Caller, input: ImportInput, file: Buffer) {
-  const { items, ...reading } = await read(file, input)
+  const { items, ...reading } = await readInThread({ file, choices: input })
   const { rows, ...plan } = planImport(items, await findRegister(db, input.projectId), input)
   return {
     ...reading,
@@ -44,7 +44,7 @@ export async function previewImport({ db }: Caller, input: ImportInput, file: Bu
 }
 
 export async function importSpreadsheet(caller: Caller, input: ImportInput, file: Buffer) {
-  const { items, problems, questions } = await read(file, input)
+  const { items, problems, questions } = await readInThread({ file, choices: input })
   if (questions[0]) throw new ApiError("invalid", questions[0].message)
 
   return writeProject(caller, input.projectId, { permission: "edit" }, async (write) => {
@@ -62,12 +62,6 @@ export async function importSpreadsheet(caller: Caller, input: ImportInput, file
       newContractorCount: added.length,
       problems,
     }
-  })
-}
-
-function read(file: Buffer, input: ImportInput) {
-  return inTurn(() => readSpreadsheet(file, input)).catch((error: unknown) => {
-    throw error instanceof SheetError ? new ApiError(error.code, error.message) : error
   })
 }
 

@@ -1,13 +1,15 @@
-import { ApiError, type Endpoint, endpoints } from "@fixvouch/api"
+import { type Endpoint, endpoints } from "@fixvouch/api"
 import { MAX_IMPORT_BYTES } from "@fixvouch/domain"
 import type { z } from "zod"
 import type { Caller } from "../context"
-import { readBytes, readJson } from "../http/body"
+import { parseJson, readJson } from "../http/body"
+import { withLargeBody } from "../http/large-body"
 import { parseInput } from "../http/parse-input"
 import type { Route } from "../http/route"
 import { authenticate } from "../sign-in/sessions"
 import { exportRegister } from "./export"
 import { type ImportInput, importSpreadsheet, previewImport, requireImporter } from "./import"
+import { inTurn } from "./limits"
 
 export const spreadsheetRoutes: Route[] = [
   importRoute(endpoints.previewImport, previewImport),
@@ -17,7 +19,7 @@ export const spreadsheetRoutes: Route[] = [
     path: endpoints.exportRegister.path,
     async handle(context, exchange) {
       const caller = await authenticate(context, exchange)
-      const sent = Object.assign({}, await readJson(exchange), exchange.request.params)
+      const sent = { ...(await readJson(exchange)), ...exchange.request.params }
       const file = await exportRegister(caller, parseInput(endpoints.exportRegister.input, sent))
       exchange.response.attachment(file.name).send(file.bytes)
     },
@@ -34,18 +36,13 @@ function importRoute<Output extends z.ZodType>(
     async handle(context, exchange) {
       const { query, params } = exchange.request
       const caller = await authenticate(context, exchange)
-      const parsed = parseInput(input, Object.assign({}, readQueryJson(query.input), params))
+      const sent = typeof query.input === "string" ? parseJson(query.input, "The input") : {}
+      const parsed = parseInput(input, { ...sent, ...params })
       await requireImporter(caller, parsed.projectId)
-      const file = await readBytes(exchange, MAX_IMPORT_BYTES)
-      exchange.response.json(await operation(caller, parsed, file))
-    },
-  }
-}
 
-function readQueryJson(text: unknown): unknown {
-  try {
-    return typeof text === "string" ? JSON.parse(text) : {}
-  } catch {
-    throw new ApiError("invalid", "The query's input is not valid JSON.")
+      const body = { maxBytes: MAX_IMPORT_BYTES, inTurn }
+      const answer = await withLargeBody(exchange, body, (file) => operation(caller, parsed, file))
+      exchange.response.json(answer)
+    },
   }
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import { ApiError, type Upload } from "@fixvouch/api"
 import { MAX_SUBMISSION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE } from "@fixvouch/domain"
 import type { Sql } from "../database/database"
+import type { PreparedImage } from "../media/images"
 import { storeImage } from "../media/operations"
 import { type RateLimit, spend } from "../rate-limits"
 import { requireToDo } from "./require-to-do"
@@ -14,14 +15,14 @@ const UPLOADS: RateLimit = { name: "photos through this link today", max: 5000, 
 export async function uploadThroughLink(
   visitor: Visitor,
   { uploadId = randomUUID(), ...item }: LinkItem & { uploadId?: string },
-  readFile: () => Promise<Buffer>,
+  readImage: () => Promise<PreparedImage>,
 ): Promise<Upload> {
   const { projectId } = await requireAdmitted(visitor, item.linkId)
   const repeated = await checkUpload(visitor.db, item, uploadId)
   if (repeated) return repeated
   await spend(visitor, UPLOADS, item.linkId)
 
-  const upload = await storeImage(visitor, { projectId, ...item }, await readFile())
+  const upload = await storeImage(visitor, { projectId, ...item }, await readImage())
   // No lock was held while the file came in, so everything is checked once more.
   return writeThroughLink(visitor, item.linkId, async ({ sql }) => {
     const overtaking = await checkUpload(sql, item, uploadId)
