@@ -2,7 +2,7 @@ import { ApiError } from "@fixvouch/api"
 import { ROLE_LABELS } from "@fixvouch/domain"
 import { lockAccount } from "../accounts/lock-account"
 import type { Caller } from "../context"
-import { lockOwner } from "../plans/queries"
+import { lockCompany } from "../plans/queries"
 import { type RateLimit, spend } from "../rate-limits"
 import { manageCompany } from "./manage-company"
 import * as queries from "./member-queries"
@@ -43,7 +43,7 @@ export async function answerInvitation(
   await db.transaction(async (sql) => {
     const companyId = await queries.findInvitingCompany(sql, invitationId, user.email)
     if (!companyId) throw noLongerOpen()
-    await lockOwner(sql, companyId)
+    await lockCompany(sql, companyId)
     await lockAccount(sql, user.id)
     if (!(await queries.acceptInvitation(sql, invitationId, user.id, now()))) throw noLongerOpen()
   })

@@ -23,6 +23,9 @@ interface OneLink {
   linkId: string
 }
 
+/** With the owner's lock, so that a member who is being removed gets no address that outlives it. */
+const SHARING = { permission: "sendLinks", lockOwner: true } as const
+
 export async function listLinks({ db, user, now }: Caller, { projectId }: { projectId: string }) {
   await requireAccess(db, projectId, user.id)
   return (await queries.findLinks(db, projectId)).map((link) => withState(link, now()))
@@ -34,9 +37,8 @@ export async function createLink(
 ) {
   const { projectId, linkId, contractorId } = input
   const pinHash = input.pin && (await hashDigits(input.pin))
-  const options = { permission: "sendLinks", lockOwner: true } as const
 
-  return writeProject(caller, projectId, options, async (write) => {
+  return writeProject(caller, projectId, SHARING, async (write) => {
     const { sql, project, now } = write
     await requireContractor(write, contractorId)
     const [repeated] = await queries.findLinks(sql, projectId, linkId)
@@ -55,7 +57,7 @@ export async function createLink(
 }
 
 export function shareLinkAgain(caller: Caller, { projectId, linkId }: OneLink) {
-  return writeProject(caller, projectId, { permission: "sendLinks" }, async (write) => ({
+  return writeProject(caller, projectId, SHARING, async (write) => ({
     link: requireLive(await readLink(write, linkId)),
     url: await newAddress(write.sql, caller.publicUrl, linkId, caller.user.id),
   }))

@@ -6,12 +6,17 @@ import type { Sql } from "../database/database"
  * always taken in one order: companies, then users, then projects.
  */
 export async function lockOwner(sql: Sql, ownerId: string): Promise<void> {
-  await sql.query("select from companies where id = $1 for no key update", [ownerId])
+  await lockCompany(sql, ownerId)
   await sql.query(
     `select from users where id = (select holder_id from plans where owner_id = $1)
      for no key update`,
     [ownerId],
   )
+}
+
+/** For a write that goes on to lock some other user. None locks two, as two such could deadlock. */
+export async function lockCompany(sql: Sql, companyId: string): Promise<void> {
+  await sql.query("select from companies where id = $1 for no key update", [companyId])
 }
 
 export async function isUnlimited(sql: Sql, ownerId: string, now: Date): Promise<boolean> {

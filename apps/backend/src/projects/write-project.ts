@@ -3,8 +3,9 @@
 import { ApiError } from "@fixvouch/api"
 import type { LogEntry, Permission, Role } from "@fixvouch/domain"
 import type { Caller } from "../context"
-import type { Sql } from "../database/database"
+import type { Database, Sql } from "../database/database"
 import { lockOwner } from "../plans/queries"
+import { queuePerKey } from "../queue-per-key"
 import { noSuchProject, projectDeleted, requireAccess } from "./access"
 import { findProject, lockProject, raiseVersion, type StoredProject } from "./project-queries"
 
@@ -31,6 +32,18 @@ interface WriteOptions {
   evenIfDeleted?: boolean
 }
 
+// One write holds the project's lock, and one is ready to take it. The rest wait without a database
+// connection, so that one busy project cannot take them all.
+const inProjectQueue = queuePerKey(2)
+
+export function projectTransaction<T>(
+  db: Database,
+  projectId: string,
+  work: (sql: Sql) => Promise<T>,
+): Promise<T> {
+  return inProjectQueue(projectId, () => db.transaction(work))
+}
+
 /** A user's write, in a transaction of its own. */
 export function writeProject<T>(
   { db, user, now }: Caller,
@@ -38,7 +51,7 @@ export function writeProject<T>(
   options: WriteOptions,
   work: (write: UserWrite) => Promise<T>,
 ): Promise<T> {
-  return db.transaction(async (sql) => {
+  return projectTransaction(db, projectId, async (sql) => {
     const ownerId = options.lockOwner && (await findProject(sql, projectId))?.ownerId
     if (ownerId) await lockOwner(sql, ownerId)
 

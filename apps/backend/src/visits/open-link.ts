@@ -1,6 +1,7 @@
 import { ApiError } from "@fixvouch/api"
 import { countOf } from "@fixvouch/domain"
 import { addMinutes, differenceInSeconds } from "date-fns"
+import { queuePerKey } from "../queue-per-key"
 import { type RateLimit, spend } from "../rate-limits"
 import { digitsMatch, hashToken, newToken } from "../secrets"
 import * as queries from "./access-queries"
@@ -13,11 +14,17 @@ const LOCK_MINUTES = 15
 // Counted for the link and not the network, which a whole site may share.
 const OPENINGS: RateLimit = { name: "openings of this link", max: 1000, minutes: 15 }
 
+// A try counts as wrong until it proves right, so a crew that tried at once would lock itself out.
+const inPinQueue = queuePerKey(1)
+
 /** Returns the top of the work list, and the cookie that the browser is to keep. */
 export async function openLink(visitor: Visitor, { token, pin }: { token: string; pin?: string }) {
   const { db, now } = visitor
   const link = await requireLiveLink(visitor, await queries.findLinkIdOfToken(db, hashToken(token)))
-  if (link.pinHash && !link.admitted) await requirePin(visitor, link, link.pinHash, pin)
+  const { pinHash } = link
+  if (pinHash && !link.admitted) {
+    await inPinQueue(link.id, () => requirePin(visitor, link, pinHash, pin))
+  }
   await spend(visitor, OPENINGS, link.id)
 
   // A cookie that this server did not give out is never adopted.

@@ -6,7 +6,7 @@ import type { Context } from "../context"
 import type { Sql } from "../database/database"
 import type { Exchange } from "../http/body"
 import { readCookie } from "../http/cookies"
-import { type ProjectWrite, withProjectLock } from "../projects/write-project"
+import { projectTransaction, type ProjectWrite, withProjectLock } from "../projects/write-project"
 import { hashToken } from "../secrets"
 import { findLiveLink, visitorCanSee } from "./access-queries"
 
@@ -42,7 +42,7 @@ export async function writeThroughLink<T>(
   work: (write: ProjectWrite) => Promise<T>,
 ): Promise<T> {
   const { projectId } = await requireAdmitted(visitor, linkId)
-  return visitor.db.transaction((sql) =>
+  return projectTransaction(visitor.db, projectId, (sql) =>
     withProjectLock({ sql, actorId: null, now: visitor.now }, projectId, async (write) => {
       await requireAdmitted(visitor, linkId, sql)
       return work(write)
