@@ -14,8 +14,10 @@ export function createMailer(url: string, from: string): SendMail {
     socketTimeout: TIMEOUT_MS,
   })
   return async (mail) => {
+    // A mail program would decode a name such as "=?utf-8?Q?...?=" into some other text.
+    const subject = mail.subject.replaceAll("=?", "= ?")
     try {
-      await transport.sendMail({ ...mail, from })
+      await transport.sendMail({ ...mail, subject, from })
     } catch (error) {
       throw unavailable("The e-mail could not be sent. Try again in a few minutes.", error)
     }

@@ -1,4 +1,3 @@
-import { once } from "node:events"
 import { type Parts, startServer } from "./server"
 import { readSettings } from "./settings"
 
@@ -7,11 +6,12 @@ export async function serve(parts: Parts): Promise<void> {
   try {
     const settings = readSettings(process.env)
     const server = await startServer(settings, parts)
+    // The listeners stay: npm passes on a signal that the terminal has sent, and that must not kill.
+    const toldToEnd = new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve))
     parts.log.info({ port: settings.PORT }, "FixVouch is listening")
 
-    await Promise.race([once(process, "SIGINT"), once(process, "SIGTERM")])
-    // npm passes on a signal that the terminal has already sent, and the second must not kill.
-    for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {})
+    await toldToEnd
+    parts.log.info("FixVouch is stopping")
     await server.stop()
     parts.log.info("FixVouch has stopped")
   } catch (error) {

@@ -18,12 +18,18 @@ export interface Server {
   stop(): Promise<void>
 }
 
+const STOP_WITHIN_MS = 25_000
+
+/** PostgreSQL's errors quote the values of the row that failed. */
+const UNLOGGED = ["err.detail", "err.where"]
+
 export async function startServer(settings: Settings, parts: Parts): Promise<Server> {
   await migrate(settings.DATABASE_URL, parts.log)
   await mkdir(settings.MEDIA_DIR, { recursive: true })
 
   const context: Context = {
     ...parts,
+    log: parts.log.child({}, { redact: UNLOGGED }),
     db: openDatabase(settings.DATABASE_URL, parts.log),
     sendMail: createMailer(settings.SMTP_URL, settings.MAIL_FROM),
     mediaDir: settings.MEDIA_DIR,
@@ -39,8 +45,10 @@ export async function startServer(settings: Settings, parts: Parts): Promise<Ser
     context,
     async stop() {
       const closeFinished = setInterval(() => http.closeIdleConnections(), 50)
+      const cutStragglers = setTimeout(() => http.closeAllConnections(), STOP_WITHIN_MS)
       await Promise.all([once(http.close(), "close"), stopJobs()])
       clearInterval(closeFinished)
+      clearTimeout(cutStragglers)
       await context.db.pool.end()
     },
   }

@@ -5,12 +5,18 @@ import { claimJob } from "./queries"
 
 const CHECK_EVERY_MS = 30_000
 
+/**
+ * A job's claim is committed only when the job has ended well. Other processes wait for that, and
+ * a job that fails, or whose process dies, is still due at the next check.
+ */
 export async function runDueJobs(context: Context): Promise<void> {
   for (const job of JOBS) {
     try {
-      const now = context.now()
-      const next = addMinutes(now, job.everyMinutes)
-      if (await claimJob(context.db, job.name, now, next)) await job.run(context)
+      await context.db.transaction(async (sql) => {
+        const now = context.now()
+        const next = addMinutes(now, job.everyMinutes)
+        if (await claimJob(sql, job.name, now, next)) await job.run(context)
+      })
     } catch (error) {
       context.log.error({ err: error, job: job.name }, "A scheduled job failed")
     }

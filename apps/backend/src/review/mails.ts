@@ -18,10 +18,9 @@ export async function mailDigests(context: Context): Promise<void> {
   const newWork = await queries.findNewWork(db, since)
 
   for (const [email, work] of groupBy(newWork, (one) => one.email)) {
-    if (!(await queries.claimDigest(db, email, since, now()))) continue
-    const sent = await trySending(context, { to: email, ...digestText(work, publicUrl) })
-    if (sent) await queries.markMailed(db, work, "pending")
-    else await queries.releaseDigest(db, email)
+    if (!(await trySending(context, { to: email, ...digestText(work, publicUrl) }))) continue
+    await queries.markMailed(db, work, "pending")
+    await queries.markDigestSent(db, email, now())
   }
 }
 
