@@ -11,3 +11,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A markup's capture finds the text's baseline with an inline image, which Tailwind makes a block. */
+body > div > img {
+  display: inline;
+}

@@ -61,7 +61,7 @@ export function useItemForm(project: OpenProject, { itemId, carried }: CapturePa
   }
 
   const unsaved = failure !== null || (item !== undefined && issues.length > 0)
-  return { item, draft, values, failure, unsaved, finish, change, errorOf, check }
+  return { item, draft, values, typed, failure, unsaved, finish, change, errorOf, check }
 }
 
 /** Clearing a description letter by letter must not leave its first letter saved. */

@@ -8,7 +8,7 @@ import {
   RotateCcw,
   Send,
 } from "lucide-react-native"
-import { useItemActions } from "./use-item-actions"
+import { useBulkActions } from "./use-bulk-actions"
 import type { OpenProject } from "./use-project"
 
 interface Step {
@@ -20,7 +20,7 @@ interface Step {
 /** What this user can do next with the item, the likeliest last. */
 export function useItemSteps(project: OpenProject, item: Item, askToClose: () => void): Step[] {
   const navigation = useNavigation()
-  const { reopen, restore } = useItemActions(project, item)
+  const { change, restore } = useBulkActions(project, [item])
   const { id: projectId, role } = project
 
   if (item.deletedAt) {
@@ -34,6 +34,7 @@ export function useItemSteps(project: OpenProject, item: Item, askToClose: () =>
 
   const steps: Step[] = []
   if (can(role, "acceptWork") && allows(item, "reopen")) {
+    const reopen = () => change({ closed: false }, "reopened")
     steps.push({ label: "Reopen", icon: RotateCcw, onPress: reopen })
   }
   if (can(role, "acceptWork") && allows(item, "close")) {

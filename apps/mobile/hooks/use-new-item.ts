@@ -1,4 +1,4 @@
-import { roomLeft } from "@fixvouch/domain"
+import { progressOf, roomLeft } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
 import type { CaptureParams } from "@/navigation/routes"
 import { usePlan } from "./use-plan"
@@ -7,8 +7,8 @@ import type { OpenProject } from "./use-project"
 export function useNewItem(project: OpenProject) {
   const navigation = useNavigation()
   const plan = usePlan()
-  const used = project.items.filter((item) => !item.deletedAt).length
-  const hasRoom = roomLeft("items", used, plan.isUnlimited(project.project)) > 0
+  const { total } = progressOf(project.summary.counts)
+  const hasRoom = roomLeft("items", total, plan.isUnlimited(project.project)) > 0
 
   /** Opens the camera, by way of the paywall if the plan is full. */
   function start(previous?: Pick<CaptureParams, "carried" | "torch">) {

@@ -1,6 +1,6 @@
 import type { Photo } from "@fixvouch/domain"
 import { createStore } from "zustand"
-import { type Carried, ensureDraft } from "@/store/draft-actions"
+import type { Carried } from "@/store/draft-actions"
 import { addPhoto } from "@/store/photo-actions"
 import type { RecordStore } from "@/store/record-store"
 import { notify } from "./notify"
@@ -22,14 +22,12 @@ function countArriving(itemId: string, change: number) {
 
 /** Carries on whichever screen she goes to. A photo that fails is reported and stops no other. */
 export async function takeInPhotos(store: RecordStore, target: PhotoTarget, uris: string[]) {
-  const { projectId, itemId, kind, carried } = target
+  const { projectId, itemId, kind, carried = {} } = target
   const project = { store, id: projectId }
   countArriving(itemId, uris.length)
   for (const uri of uris) {
     try {
-      const photo = await preparePhoto(uri)
-      await ensureDraft(project, itemId, carried)
-      await addPhoto(project, itemId, kind, photo)
+      await addPhoto(project, itemId, kind, await preparePhoto(uri), carried)
     } catch (error) {
       notify.error(error)
     } finally {

@@ -81,7 +81,7 @@ function Camera({ project, params }: CameraProps) {
           className="absolute inset-x-0 bottom-0"
           contentContainerClassName="gap-2 px-4 pb-2"
         >
-          <TakenPhotos intake={intake} className="size-16" />
+          <TakenPhotos intake={intake} small />
         </ScrollView>
       </View>
       <CameraControls
@@ -92,7 +92,7 @@ function Camera({ project, params }: CameraProps) {
       >
         <Button
           label={params.closing ? "Close item" : onwardLabel}
-          variant={intake.count > 0 ? "primary" : "overlay"}
+          variant={intake.count > 0 || params.closing ? "primary" : "overlay"}
           className="rounded-full px-2"
           disabled={shot.isPending || close.isPending}
           onPress={goOn}

@@ -29,8 +29,8 @@ function ItemEditor({ project, params }: ItemEditorProps) {
   const intake = usePhotoIntake(project, "ItemEditor", params)
   const exits = useEditorExits(project, params, form)
   const fields = useRef<ItemFieldsHandle>(null)
-  // Fixed on opening, so that the screen does not change as it slides away.
-  const [isNew] = useState(!form.item)
+  // Fixed on opening, so that the screen does not shift as she types or as it slides away.
+  const [opened] = useState(form.item)
 
   function save(onward: "done" | "next") {
     if (exits.leaving) return
@@ -41,7 +41,7 @@ function ItemEditor({ project, params }: ItemEditorProps) {
 
   return (
     <FormScreen
-      title={isNew ? "New item" : `Edit item ${form.item?.number ?? ""}`}
+      title={opened ? `Edit item ${opened.number}` : "New item"}
       subtitle={form.draft && !form.failure ? "Draft saved on this phone" : project.project.name}
       action={
         form.draft && (
@@ -56,7 +56,7 @@ function ItemEditor({ project, params }: ItemEditorProps) {
       footer={
         <>
           {form.failure && <Banner tone="danger" title={form.failure.message} />}
-          {isNew ? (
+          {!opened ? (
             <View className="flex-row gap-2">
               <Button
                 label="Save"
@@ -77,8 +77,11 @@ function ItemEditor({ project, params }: ItemEditorProps) {
         </>
       }
     >
-      {form.item?.status === "returned" && (
-        <Banner title="Editing returned work opens it again" message="Send it again afterwards." />
+      {opened?.status === "returned" && (
+        <Banner
+          title="This work was returned"
+          message="Changing its details takes it off its link, so send it again afterwards."
+        />
       )}
       <EditorPhotos intake={intake} params={params} />
       <ItemFields ref={fields} project={project} form={form} />

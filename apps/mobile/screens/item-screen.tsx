@@ -2,7 +2,7 @@ import { can, type Item } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
 import { FileQuestionMark, Pencil, Trash2 } from "lucide-react-native"
 import { useState } from "react"
-import { View } from "react-native"
+import { RefreshControl, View } from "react-native"
 import { CloseSheet } from "@/components/item/close-sheet"
 import { ItemFacts } from "@/components/item/item-facts"
 import { ItemGallery } from "@/components/item/item-gallery"
@@ -11,9 +11,10 @@ import { ItemHistory } from "@/components/item/item-history"
 import { ItemNotices } from "@/components/item/item-notices"
 import { ProjectGate } from "@/components/project/project-gate"
 import { Button, EmptyState, IconButton, ListRow, ListSection, ScrollScreen } from "@/components/ui"
-import { useItemActions } from "@/hooks/use-item-actions"
+import { useBulkActions } from "@/hooks/use-bulk-actions"
 import { useItemSteps } from "@/hooks/use-item-steps"
 import type { OpenProject } from "@/hooks/use-project"
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh"
 import { photosOf } from "@/lib/item-photos"
 import type { ScreenProps } from "@/navigation/routes"
 
@@ -37,7 +38,8 @@ function ItemRecord({ project, item }: ItemRecordProps) {
   const navigation = useNavigation()
   const [closing, setClosing] = useState(false)
   const steps = useItemSteps(project, item, () => setClosing(true))
-  const { remove } = useItemActions(project, item)
+  const { remove } = useBulkActions(project, [item], () => navigation.goBack())
+  const pull = usePullToRefresh(project.store.synced)
 
   const editable = can(project.role, "edit") && !item.deletedAt
   const photos = photosOf(project, item.id, "before")
@@ -49,6 +51,7 @@ function ItemRecord({ project, item }: ItemRecordProps) {
       title={`Item ${item.number}`}
       subtitle={project.project.name}
       action={editable && <IconButton icon={Pencil} label="Edit" onPress={edit} />}
+      refreshControl={pull.onRefresh && <RefreshControl {...pull} />}
       footer={
         steps.length > 0 && (
           <View className="flex-row gap-2">

@@ -1,21 +1,10 @@
 import { type ItemInput, itemInput } from "@fixvouch/domain"
 import { discardUnsent } from "./discard"
-import { EMPTY_DRAFT, finishDraft } from "./item-actions"
+import { finishDraft } from "./item-actions"
 import type { ProjectRef } from "./record-store"
 
 /** What a new item takes over from the one before it. */
 export type Carried = Pick<ItemInput, "location" | "contractorId" | "dueDate">
-
-/** Gives a first photo something to belong to. An existing draft or item stays as it is. */
-export function ensureDraft({ store, id }: ProjectRef, draftId: string, carried?: Carried) {
-  return store.update(id, (rows) => {
-    if (rows.get(draftId)) return {}
-    const createdAt = store.now().toISOString()
-    return {
-      put: [{ type: "draft", record: { ...EMPTY_DRAFT, ...carried, id: draftId, createdAt } }],
-    }
-  })
-}
 
 /** For a draft that she walks away from: a complete one becomes an item, and an empty one goes. */
 export async function settleDraft(project: ProjectRef, draftId: string, planHasRoom: boolean) {

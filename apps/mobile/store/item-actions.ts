@@ -1,7 +1,8 @@
 import { type ItemInput, itemInput, type ItemValues } from "@fixvouch/domain"
 import { withChanges } from "./edits"
 import { itemValues, newItemRow } from "./new-rows"
-import type { ProjectRef } from "./record-store"
+import type { ProjectRef, RecordStore } from "./record-store"
+import type { RowOf } from "./rows"
 import { shownItem } from "./shown"
 
 export const EMPTY_DRAFT: ItemInput = {
@@ -13,12 +14,20 @@ export const EMPTY_DRAFT: ItemInput = {
   notes: null,
 }
 
+export function newDraftRow(
+  store: RecordStore,
+  id: string,
+  typed?: Partial<ItemInput>,
+): RowOf<"draft"> {
+  const createdAt = store.now().toISOString()
+  return { type: "draft", record: { ...EMPTY_DRAFT, ...typed, id, createdAt } }
+}
+
 /** Makes the draft if it is new. Its id will be the item's. */
 export function saveDraft({ store, id }: ProjectRef, draftId: string, typed: Partial<ItemInput>) {
   return store.update(id, (rows) => {
-    const fresh = { ...EMPTY_DRAFT, id: draftId, createdAt: store.now().toISOString() }
-    const draft = rows.get(draftId) ? rows.require("draft", draftId).record : fresh
-    return { put: [{ type: "draft", record: { ...draft, ...typed } }] }
+    const row = rows.get(draftId) ? rows.require("draft", draftId) : newDraftRow(store, draftId)
+    return { put: [{ ...row, record: { ...row.record, ...typed } }] }
   })
 }
 

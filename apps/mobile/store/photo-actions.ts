@@ -1,5 +1,6 @@
-import type { Mark, Photo } from "@fixvouch/domain"
+import type { ItemInput, Mark, Photo } from "@fixvouch/domain"
 import { withEdit, withoutFields } from "./edits"
+import { newDraftRow } from "./item-actions"
 import { newPhotoRow } from "./new-rows"
 import type { ImageUris } from "./photo-folder"
 import type { ProjectRef, RecordStore } from "./record-store"
@@ -10,19 +11,23 @@ export interface PreparedPhoto extends Pick<Photo, "width" | "height"> {
   uris: ImageUris
 }
 
-/** For an item or a saved draft. Returns the photo's id. */
+/** Returns the photo's id. Given `newDraft`, a new item's first photo starts its draft. */
 export async function addPhoto(
   project: ProjectRef,
   itemId: string,
   kind: Photo["kind"],
   { uris, width, height }: PreparedPhoto,
+  newDraft?: Partial<ItemInput>,
 ): Promise<string> {
   const { store } = project
   const localPath = await store.photos.adopt(project.id, uris)
   const id = store.newId()
   await store.update(project.id, (rows) => {
-    const owner = rows.find("draft", itemId) ?? rows.require("item", itemId)
     const row = newPhotoRow(project, { id, itemId, kind, width, height }, localPath)
+    if (newDraft && !rows.get(itemId)) {
+      return { put: [newDraftRow(store, itemId, newDraft), { ...row, draft: true }] }
+    }
+    const owner = rows.find("draft", itemId) ?? rows.require("item", itemId)
     return { put: [owner.type === "draft" ? { ...row, draft: true } : row] }
   })
   return id

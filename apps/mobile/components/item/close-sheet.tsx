@@ -15,7 +15,7 @@ export function CloseSheet({ project, itemId, onClose }: CloseSheetProps) {
   const close = useCloseOnSite(project, itemId)
   return (
     <MenuSheet
-      title="Checked it yourself?"
+      title="Close on site"
       onClose={onClose}
       actions={[
         {

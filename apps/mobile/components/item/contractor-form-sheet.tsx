@@ -79,7 +79,7 @@ function ContractorForm({ project, contractor, onAdded, onClose }: ContractorFor
         control={control}
         name="trade"
         label="Trade (optional)"
-        placeholder="Plumbing"
+        placeholder="Such as plumbing"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus("contactEmail")}

@@ -14,13 +14,13 @@ interface DueDateFieldProps {
 export function DueDateField({ value, onChange }: DueDateFieldProps) {
   const { now } = useServices()
   const [picking, setPicking] = useState(false)
-  const day = value ? formatDay(value) : "No date"
+  const day = value ? formatDay(value) : "None"
 
   return (
     <Field label="Due date">
       <ChipRow>
         <Chip
-          label={day}
+          label={value ? day : "Pick"}
           aria-label={`Due date: ${day}`}
           icon={CalendarDays}
           selected={value !== null}

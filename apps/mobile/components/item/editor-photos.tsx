@@ -24,7 +24,7 @@ export function EditorPhotos({ intake, params }: EditorPhotosProps) {
     <View className="-mb-2 gap-1.5">
       {intake.count > 0 && (
         <ChipRow>
-          <TakenPhotos intake={intake} className="size-24" />
+          <TakenPhotos intake={intake} />
         </ChipRow>
       )}
       <ChipRow>

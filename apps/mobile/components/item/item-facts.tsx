@@ -21,7 +21,7 @@ export function ItemFacts({ project, item }: ItemFactsProps) {
       <ListSection title="Details">
         <ListRow title="Priority" value={PRIORITY_LABELS[item.priority]} />
         <ListRow title="Contractor" value={contractor?.name ?? NO_CONTRACTOR} />
-        <ListRow title="Due date" value={item.dueDate ? formatDay(item.dueDate) : "No date"} />
+        <ListRow title="Due date" value={item.dueDate ? formatDay(item.dueDate) : "None"} />
         {item.reference && <ListRow title="Reference" value={item.reference} />}
         {project.store.synced && item.version === 0 && (
           <ListRow

@@ -1,4 +1,4 @@
-import { type Ref, useImperativeHandle, useRef } from "react"
+import { type Ref, useImperativeHandle, useRef, useState } from "react"
 import { Field, type InputHandle, PillTabs, TextField } from "@/components/ui"
 import type { ItemForm } from "@/hooks/use-item-form"
 import type { OpenProject } from "@/hooks/use-project"
@@ -19,10 +19,16 @@ interface ItemFieldsProps {
 }
 
 export function ItemFields({ ref, project, form }: ItemFieldsProps) {
-  const { item, values, change, errorOf } = form
+  const { item, values, typed, change, errorOf } = form
+  // Gathered once, as every letter typed into an existing item changes the project's items.
+  const [descriptions] = useState(() => usedDescriptions(project.items))
+  const [locations] = useState(() => usedLocations(project.items))
   const description = useRef<InputHandle>(null)
   const location = useRef<InputHandle>(null)
   const notes = useRef<InputHandle>(null)
+
+  // One slip of the thumb must not replace what an item already says.
+  const suggests = (field: "description" | "location") => !item || field in typed
 
   useImperativeHandle(ref, () => ({
     focus(field) {
@@ -43,7 +49,7 @@ export function ItemFields({ ref, project, form }: ItemFieldsProps) {
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => location.current?.focus()}
-        phrases={usedDescriptions(project.items)}
+        phrases={suggests("description") ? descriptions : []}
         value={values.description}
         error={errorOf("description")}
         onChangeText={(text) => change({ description: text })}
@@ -53,7 +59,7 @@ export function ItemFields({ ref, project, form }: ItemFieldsProps) {
         label="Location"
         placeholder="Such as Level 2, Bathroom 3"
         returnKeyType="done"
-        phrases={usedLocations(project.items)}
+        phrases={suggests("location") ? locations : []}
         value={values.location}
         error={errorOf("location")}
         onChangeText={(text) => change({ location: text })}

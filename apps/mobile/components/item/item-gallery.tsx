@@ -17,7 +17,8 @@ export function ItemGallery({ projectId, photos }: ItemGalleryProps) {
   const navigation = useNavigation()
   // With several, the next one shows its edge.
   const widest = (useWindowDimensions().width - GUTTERS) * (photos.length > 1 ? 0.88 : 1)
-  const height = widest * 0.75
+  const tallest = Math.max(...photos.map((photo) => photo.height / photo.width), 0.4)
+  const height = widest * Math.min(tallest, 0.85)
 
   function widthOf(photo: DevicePhoto) {
     if (photos.length === 1) return widest

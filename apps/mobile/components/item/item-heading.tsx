@@ -1,8 +1,8 @@
-import { dayOf, isOverdue, type Item } from "@fixvouch/domain"
+import { isOverdue, type Item } from "@fixvouch/domain"
 import { Clock, CloudUpload, MapPin } from "lucide-react-native"
 import { View } from "react-native"
 import { Badge, Icon, StatusBadge, Text } from "@/components/ui"
-import { useServices } from "@/hooks/use-device"
+import { useToday } from "@/hooks/use-today"
 
 /** A description longer than this is set as a paragraph, not as a title. */
 const TITLE_LENGTH = 120
@@ -13,14 +13,14 @@ interface ItemHeadingProps {
 }
 
 export function ItemHeading({ item, waiting }: ItemHeadingProps) {
-  const { now } = useServices()
-  const overdue = !item.deletedAt && isOverdue(item, dayOf(now()))
+  const today = useToday()
+  const overdue = !item.deletedAt && isOverdue(item, today)
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
         <StatusBadge status={item.status} />
         {overdue && <Badge tone="danger" icon={Clock} label="Overdue" />}
-        {waiting && <Badge icon={CloudUpload} label="Waiting to sync" />}
+        {waiting && <Badge icon={CloudUpload} label="Not synced" />}
       </View>
       <Text
         selectable

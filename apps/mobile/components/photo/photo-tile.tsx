@@ -1,8 +1,7 @@
-import { useMutation } from "@tanstack/react-query"
-import { CloudUpload, RotateCw } from "lucide-react-native"
+import { RotateCw } from "lucide-react-native"
 import { View } from "react-native"
 import { Badge, Touchable } from "@/components/ui"
-import { useSession } from "@/hooks/use-session"
+import { useSendAll } from "@/hooks/use-send-all"
 import type { DevicePicture } from "@/store/photo-folder"
 import type { DevicePhoto } from "@/store/shown"
 import { Photo, type PhotoProps } from "./photo"
@@ -16,8 +15,7 @@ interface PhotoTileProps extends Omit<PhotoProps, "original"> {
 
 /** A photo to press, which says how its upload is going. */
 export function PhotoTile({ label, onPress, className, ...photo }: PhotoTileProps) {
-  const session = useSession()
-  const retry = useMutation({ mutationFn: async () => session?.sync.sendAll() })
+  const { sendAll, busy: retrying } = useSendAll()
   const { uploadState, markup } = photo.picture
   const failed = uploadState === "failed"
 
@@ -30,16 +28,16 @@ export function PhotoTile({ label, onPress, className, ...photo }: PhotoTileProp
       >
         <Photo className="size-full" {...photo} />
       </Touchable>
-      {(uploadState === "uploading" || (failed && retry.isPending)) && (
+      {(uploadState === "uploading" || (failed && retrying)) && (
         <View className="pointer-events-none absolute inset-x-0 bottom-0 p-1">
-          <Badge tone="info" icon={CloudUpload} label="Uploading" />
+          <Badge tone="info" label="Uploading" />
         </View>
       )}
-      {failed && !retry.isPending && (
+      {failed && !retrying && (
         <Touchable
           aria-label={`${label} failed to upload. Retry`}
           className="absolute inset-x-0 bottom-0 min-h-12 justify-end p-1"
-          onPress={() => retry.mutate()}
+          onPress={sendAll}
         >
           <Badge tone="danger" icon={RotateCw} label="Failed" />
         </Touchable>

@@ -5,6 +5,7 @@ import { useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { Icon, Text } from "@/components/ui"
 import { useImageSource } from "@/hooks/use-image-source"
+import { useSession, useSessionState } from "@/hooks/use-session"
 import { cn } from "@/lib/cn"
 import { type DevicePicture, imageOf } from "@/store/photo-folder"
 
@@ -30,9 +31,11 @@ export function Photo({
   className,
 }: PhotoProps) {
   const { source, standIn } = useImageSource(imageOf(projectId, picture, original), size)
-  // An address rather than a flag, as a recycled list row keeps its state.
-  const [failedUri, setFailedUri] = useState<string>()
-  const shown = source?.uri === failedUri ? standIn : source
+  // A failure holds for one address, as list rows are recycled, and until the server is reached.
+  const reachedAt = useSessionState(useSession()?.sync.state, (sync) => sync.lastSyncedAt)
+  const attempt = `${source?.uri} ${reachedAt}`
+  const [failedAttempt, setFailedAttempt] = useState<string>()
+  const shown = attempt === failedAttempt ? standIn : source
 
   return (
     <View
@@ -54,7 +57,7 @@ export function Photo({
           // The full size is for zooming, which needs more pixels than the view has.
           allowDownscaling={size !== "full"}
           recyclingKey={picture.id}
-          onError={() => setFailedUri(source?.uri)}
+          onError={() => setFailedAttempt(attempt)}
           style={StyleSheet.absoluteFill}
         />
       )}

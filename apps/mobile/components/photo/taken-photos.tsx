@@ -8,31 +8,29 @@ import { PhotoTile } from "./photo-tile"
 
 interface TakenPhotosProps {
   intake: PhotoIntake
-  /** The size of each tile. */
-  className: string
+  /** Leaves the viewfinder free, and has no room for a badge. */
+  small?: boolean
 }
 
 /** A tile for each of an item's photos, and for each that is still being prepared. */
-export function TakenPhotos({ intake, className }: TakenPhotosProps) {
+export function TakenPhotos({ intake, small }: TakenPhotosProps) {
   const navigation = useNavigation()
   const { projectId, kind } = intake.target
+  const size = small ? "size-16" : "size-24"
   return (
     <>
       {intake.photos.map((photo, index) => (
         <PhotoTile
           key={photo.id}
           projectId={projectId}
-          picture={photo}
+          picture={small ? { ...photo, uploadState: undefined } : photo}
           label={`${PHOTO_NAMES[kind]} ${index + 1}`}
-          className={className}
+          className={size}
           onPress={() => navigation.navigate("PhotoViewer", { projectId, photoId: photo.id })}
         />
       ))}
       {Array.from({ length: intake.arriving }, (_, index) => (
-        <View
-          key={index}
-          className={cn("items-center justify-center rounded-lg bg-muted", className)}
-        >
+        <View key={index} className={cn("items-center justify-center rounded-lg bg-muted", size)}>
           <Spinner />
         </View>
       ))}

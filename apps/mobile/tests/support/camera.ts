@@ -76,13 +76,14 @@ export const imagePicker = {
     const result =
       assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null }
     if (!camera.closesWhilePicking) return result
-    camera.pendingPick = result
-    return new Promise(() => {})
+    return new Promise((resolve) => (camera.pendingPick = { result, resolve }))
   },
   async getPendingResultAsync() {
-    const result = camera.pendingPick
+    const pending = camera.pendingPick
     camera.pendingPick = null
-    return result
+    // Ends the closed app's call, which would otherwise keep Jest running.
+    pending?.resolve({ canceled: true, assets: null })
+    return pending?.result ?? null
   },
 }
 
