@@ -19,8 +19,20 @@ types.setTypeParser(pg.types.builtins.DATE, String)
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString())
 
+/** Each end notices within minutes that the other's machine is gone, which frees its locks. */
+const KEEP_ALIVE: pg.PoolConfig = {
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+  options: "-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10",
+}
+
 export function openDatabase(url: string, log: Logger): Database {
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 20_000 })
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 20_000,
+    ...KEEP_ALIVE,
+  })
   // A lost connection ends the process unless something listens, on busy clients too.
   const noteLoss = (error: Error) => log.warn(`Lost a database connection: ${error.message}`)
   pool.on("error", noteLoss)
@@ -58,8 +70,10 @@ function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
         .query<unknown[]>({ text, values, rowMode: "array" })
         .catch((error) => Promise.reject(explainOutage(error)))
       const keys = fields.map(({ name }) => name.replace(/_(.)/g, (_, next) => next.toUpperCase()))
+      // Filling in a copy is much faster than adding each key to an empty object.
+      const blank = Object.fromEntries<unknown>(keys.map((key) => [key, null]))
       return rows.map((cells) => {
-        const row: Record<string, unknown> = {}
+        const row = { ...blank }
         keys.forEach((key, index) => (row[key] = cells[index]))
         return row as Row
       })

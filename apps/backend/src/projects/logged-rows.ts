@@ -9,5 +9,5 @@ export function fromRow<T>({ editLog, ...record }: LoggedRow<T>) {
 
 /** For `json_to_recordset`, which saves any number of records in one statement. */
 export function toRowsJson<T>(records: Logged<T>[]): string {
-  return JSON.stringify(records.map(({ record, log }) => ({ ...record, editLog: log })))
+  return JSON.stringify(records.map(({ record, log }) => ({ editLog: log, ...record })))
 }

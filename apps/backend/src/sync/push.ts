@@ -1,6 +1,6 @@
 import { ApiError, type endpoints, type Refusal } from "@fixvouch/api"
 import { type Change, changeSchema } from "@fixvouch/domain"
-import type { z } from "zod"
+import { z } from "zod"
 import type { Caller } from "../context"
 import { parseInput } from "../http/parse-input"
 import { isUnlimited } from "../plans/queries"
@@ -15,6 +15,8 @@ import { pull } from "./pull"
 import { type PushWrite, refusalOf } from "./settle"
 
 type PushInput = z.output<typeof endpoints.push.input>
+
+const compiledChange = z.compile(changeSchema, { strict: true })
 
 export async function push(caller: Caller, input: PushInput) {
   const { projectId, deviceId, sentAt } = input
@@ -42,7 +44,7 @@ function readChanges(input: PushInput) {
   const refusals: Refusal[] = []
   for (const sent of input.changes) {
     try {
-      const change = parseInput(changeSchema, sent)
+      const change = parseInput(compiledChange, sent)
       if ((change.type === "project") !== (change.id === input.projectId)) {
         throw new ApiError("invalid", "id: The project, and only it, has the id in the address.")
       }

@@ -8,11 +8,11 @@ function urlOf(database: string): string {
   return Object.assign(new URL(SERVER_URL), { pathname: `/${database}` }).href
 }
 
-/** Runs a statement outside any test's database. */
-export async function administer(statement: string) {
-  const client = new pg.Client(urlOf("postgres"))
+/** Runs statements, by default outside any test's database. */
+export async function administer(statements: string, database = "postgres") {
+  const client = new pg.Client(urlOf(database))
   await client.connect()
-  await client.query(statement).finally(() => client.end())
+  await client.query(statements).finally(() => client.end())
 }
 
 /** An empty database on the server of `DATABASE_URL`, beside the one that it names. */

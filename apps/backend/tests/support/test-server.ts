@@ -5,13 +5,15 @@ import { grantPro } from "../../src/billing/operations"
 import { runDueJobs } from "../../src/jobs/schedule"
 import { type Parts, startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
+import { administer } from "./database"
 import { createEnvironment } from "./environment"
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
 /** The real server in this process, on a database, inbox, folder and clock of its own. */
-export async function startTestServer(parts: Partial<Parts> = {}) {
+export async function startTestServer(parts: Partial<Parts> = {}, dump?: string) {
   const environment = await createEnvironment()
+  if (dump) await administer(dump, environment.database.name)
   const logLines: string[] = []
   let aheadMs = 0
   const server = await startServer(readSettings(environment.variables), {

@@ -3,8 +3,8 @@ import { afterAll } from "vitest"
 import { startTestServer } from "./test-server"
 
 /** A server for one test file. */
-export async function serverForFile(parts?: Parameters<typeof startTestServer>[0]) {
-  const server = await startTestServer(parts)
+export async function serverForFile(...options: Parameters<typeof startTestServer>) {
+  const server = await startTestServer(...options)
   afterAll(() => server.stop())
   return server
 }
