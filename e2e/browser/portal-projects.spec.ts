@@ -1,6 +1,7 @@
 import { portalPath } from "@fixvouch/api"
-import { expect } from "@playwright/test"
+import { expect, type Page } from "@playwright/test"
 import { editOf, newContractor, newItem } from "../../apps/backend/tests/support/changes"
+import { linkedProject, openLink } from "../../apps/backend/tests/support/contractor"
 import { button, descriptions, projectUrl, returnToTab, test } from "./support/portal"
 
 test("a new project opens on its empty register", async ({ page, manager }) => {
@@ -38,11 +39,22 @@ test("a project can be renamed", async ({ page, manager }) => {
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Harbour View East")
 })
 
-test("a deleted project can be restored", async ({ page, manager }) => {
-  await page.goto(portalPath(await manager.createProject()))
+async function deleteProject(page: Page, projectId: string) {
+  await page.goto(portalPath(projectId))
   await button(page, "Actions for Harbour View").click()
   await button(page, "Delete project").click()
   await button(page.getByRole("dialog"), "Delete project").click()
+  await page.getByText("Deleted Harbour View").waitFor()
+}
+
+test("deleting a project ends its links", async ({ page, manager }) => {
+  const project = await linkedProject(manager)
+  await deleteProject(page, project.projectId)
+  await expect(openLink(project)).rejects.toThrow("This link is no longer active.")
+})
+
+test("a deleted project can be restored", async ({ page, manager }) => {
+  await deleteProject(page, await manager.createProject())
   await page.getByText("Deleted projects (1)").click()
   await button(page, "Restore Harbour View").click()
   await expect(page.getByRole("main").getByRole("link")).toHaveText("Harbour View")

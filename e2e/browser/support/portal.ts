@@ -23,7 +23,7 @@ export const test = base.extend<PortalFixtures>({
   },
 })
 
-async function watchFaults(page: Page): Promise<string[]> {
+export async function watchFaults(page: Page): Promise<string[]> {
   const faults: string[] = []
   page.on("pageerror", (error) => faults.push(error.message))
   await page.addInitScript(`

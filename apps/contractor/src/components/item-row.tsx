@@ -1,6 +1,6 @@
 import type { Round, VisitItem } from "@fixvouch/api"
 import { isOverdue, NO_COMPLETION_PHOTOS, PRIORITY_LABELS } from "@fixvouch/domain"
-import { dayOf, formatDay, formatInstant } from "../lib/dates"
+import { formatDay, formatInstant, today } from "../lib/dates"
 import { draftOf } from "../link/drafts"
 import { isToDo } from "../link/visit"
 import { Answer } from "./answer"
@@ -29,7 +29,7 @@ export function ItemRow({ linkId, item }: ItemRowProps) {
         <span class={`badge ${PRIORITY_TONES[priority]}`}>
           {PRIORITY_LABELS[priority]} priority
         </span>
-        {toDo && isOverdue(item, dayOf(new Date())) && <span class="badge danger">Overdue</span>}
+        {toDo && isOverdue(item, today()) && <span class="badge danger">Overdue</span>}
         {dueDate && <span>Due {formatDay(dueDate)}</span>}
         {reference && <span>Ref. {reference}</span>}
       </p>

@@ -7,8 +7,12 @@ export function twoDigits(number: number): string {
 }
 
 /** The calendar day that a moment falls on where the phone is, as `YYYY-MM-DD`. */
-export function dayOf(moment: Date): string {
+function dayOf(moment: Date): string {
   return [moment.getFullYear(), moment.getMonth() + 1, moment.getDate()].map(twoDigits).join("-")
+}
+
+export function today(): string {
+  return dayOf(new Date())
 }
 
 export function formatDay(day: string): string {

@@ -1,6 +1,6 @@
 import { messageOf } from "./messages"
 
-export interface Notice {
+interface Notice {
   id: number
   message: string
   failed: boolean
