@@ -1,4 +1,5 @@
 // A record before its first edit. The device and the server both lay the edits over these.
+// Spreads come last: V8 gives an object that adds fields after one a hidden class of its own.
 import type { Contractor, Item, Photo, Project } from "./records"
 
 function blank(createdAt: string) {
@@ -9,14 +10,14 @@ export function blankProject(
   fixed: Pick<Project, "id" | "ownerType" | "ownerId">,
   createdAt: string,
 ): Project {
-  return { ...fixed, ...blank(createdAt), name: "", siteDescription: null, legacy: false }
+  return { name: "", siteDescription: null, legacy: false, ...fixed, ...blank(createdAt) }
 }
 
 export function blankContractor(
   fixed: Pick<Contractor, "id" | "projectId">,
   createdAt: string,
 ): Contractor {
-  return { ...fixed, ...blank(createdAt), name: "", trade: null, contactEmail: null }
+  return { name: "", trade: null, contactEmail: null, ...fixed, ...blank(createdAt) }
 }
 
 export function blankItem(
@@ -24,8 +25,6 @@ export function blankItem(
   createdAt: string,
 ): Item {
   return {
-    ...fixed,
-    ...blank(createdAt),
     description: "",
     location: "",
     priority: "medium",
@@ -35,6 +34,8 @@ export function blankItem(
     status: "open",
     returnReason: null,
     imported: false,
+    ...fixed,
+    ...blank(createdAt),
   }
 }
 
@@ -42,5 +43,5 @@ export function blankPhoto(
   fixed: Pick<Photo, "id" | "itemId" | "kind" | "width" | "height">,
   createdAt: string,
 ): Photo {
-  return { ...fixed, ...blank(createdAt), remoteKey: null, markup: null, submissionId: null }
+  return { remoteKey: null, markup: null, submissionId: null, ...fixed, ...blank(createdAt) }
 }
