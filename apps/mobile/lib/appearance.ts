@@ -22,5 +22,5 @@ export async function setAppearance(appearance: Appearance): Promise<void> {
 
 export async function restoreAppearance(): Promise<void> {
   const stored = await AsyncStorage.getItem(STORAGE_KEY)
-  Uniwind.setTheme(stored === "light" || stored === "dark" ? stored : "system")
+  if (stored === "light" || stored === "dark") Uniwind.setTheme(stored)
 }

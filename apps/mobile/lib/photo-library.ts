@@ -58,7 +58,7 @@ export async function interruptedPick() {
   return pick ? { target: pick.target, uris: urisOf(result.assets, pick.limit) } : null
 }
 
-/** Older Android pickers ignore the limit. */
+/** The plan's limit must not rest on the picker keeping to it. */
 function urisOf(assets: { uri: string }[] | null, limit: number): string[] {
   return (assets ?? []).slice(0, limit).map((asset) => asset.uri)
 }

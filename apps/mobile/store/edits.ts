@@ -13,7 +13,12 @@ export function withEdit<R extends EditableRow>(
 ): R {
   const earlier = withoutFields(row.edits, Object.keys(values))
   const edit = { id: store.newId().slice(-12), at, seen: row.record.version, values }
-  return { ...row, edits: [...withinLimit(earlier), edit], refusal: undefined }
+  return withEdits(row, [...withinLimit(earlier), edit])
+}
+
+/** A refusal was of the edits that the row had before, so it goes with them. */
+export function withEdits<R extends EditableRow>(row: R, edits: Edit<object>[]): R {
+  return row.refusal ? { ...row, edits, refusal: undefined } : { ...row, edits }
 }
 
 export function withoutFields(edits: Edit<object>[], fields: string[]): Edit<object>[] {

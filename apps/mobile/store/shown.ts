@@ -19,10 +19,10 @@ export function shownItem({ record, edits }: ItemRow): Item {
 export function shownPhoto(row: PhotoRow): DevicePhoto {
   const photo = shownRecord(row)
   return {
-    ...photo,
     localPath: row.localPath ?? null,
     markupPath: ownMarkupPath(row, photo),
     uploadState: nextUpload(row, photo) ? (row.upload?.state ?? "local") : "uploaded",
+    ...photo,
   }
 }
 

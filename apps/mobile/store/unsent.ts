@@ -24,8 +24,8 @@ export function unsentOf(row: Row | undefined): Unsent | undefined {
 
   const { type, record, refusal } = row
   const itemId = type === "photo" ? record.itemId : type === "item" ? record.id : null
-  const unsent = { id: record.id, type, itemId }
+  const unsent: Unsent = { id: record.id, type, itemId, state: "waiting" }
   if (refusal) return { ...unsent, state: "refused", problem: refusal }
   if (uploading && row.upload?.state === "failed") return { ...unsent, ...row.upload }
-  return { ...unsent, state: "waiting" }
+  return unsent
 }

@@ -1,7 +1,7 @@
 // How the server's answers change the device's rows.
 import type { Refusal } from "@fixvouch/api"
 import type { Change, ProjectRecords } from "@fixvouch/domain"
-import { withoutFields } from "../store/edits"
+import { withEdits, withoutFields } from "../store/edits"
 import type { ProjectRows } from "../store/project-rows"
 import { type EditableRow, isEditable, type PhotoRow, type Row } from "../store/rows"
 
@@ -48,7 +48,7 @@ export function withAnswers(
 
 function withoutEditsOf<R extends EditableRow>(row: R, change: Change): R {
   const edits = row.edits.filter(({ id }) => !change.edits.some((pushed) => pushed.id === id))
-  return { ...row, edits, refusal: undefined }
+  return withEdits(row, edits)
 }
 
 /** The server no longer has the uploads that the edits name. Without their keys, they go up again. */
@@ -57,5 +57,5 @@ function uploadAgain(row: PhotoRow): PhotoRow {
     const { markup } = edit.values
     return markup ? { ...edit, values: { markup: { ...markup, remoteKey: null } } } : edit
   })
-  return { ...row, edits: withoutFields(edits, ["remoteKey"]), refusal: undefined }
+  return withEdits(row, withoutFields(edits, ["remoteKey"]))
 }

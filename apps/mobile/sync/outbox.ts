@@ -1,9 +1,8 @@
 // Which of a project's edits to push, and in what order.
-import { type Change, CHANGE_TYPES } from "@fixvouch/domain"
+import { type Change, CHANGE_TYPES, MAX_PUSH_CHANGES } from "@fixvouch/domain"
 import type { ProjectRows } from "../store/project-rows"
 import { type EditableRow, isEditable } from "../store/rows"
 
-const BATCH_CHANGES = 1000
 // Far below the server's limit, so that a batch also gets through on a weak signal.
 const BATCH_CHARACTERS = 1_000_000
 
@@ -28,7 +27,7 @@ export function queueOf(rows: ProjectRows): string[] {
 export function takeBatch(rows: ProjectRows, queue: string[]): Change[] {
   const changes: Change[] = []
   let characters = 0
-  while (queue.length > 0 && changes.length < BATCH_CHANGES && characters < BATCH_CHARACTERS) {
+  while (queue.length > 0 && changes.length < MAX_PUSH_CHANGES && characters < BATCH_CHARACTERS) {
     const row = rows.get(queue.pop() ?? "")
     const change = isEditable(row) && changeOf(row)
     if (!change || change.edits.length === 0) continue

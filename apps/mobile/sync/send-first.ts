@@ -1,6 +1,7 @@
 // A link shows what the server has, so the items' unsent work goes up before they are put on one.
 import { hasCode } from "@fixvouch/api"
 import type { ProjectRef } from "../store/record-store"
+import type { DevicePhoto } from "../store/shown"
 import type { Sync } from "./sync"
 
 /** Rejects, naming the item, if the server still lacks something that its text should say. */
@@ -18,7 +19,23 @@ export async function sendItemRecords(sync: Sync, project: ProjectRef, itemIds: 
 export async function sendItemPhotos(sync: Sync, project: ProjectRef, itemIds: Set<string>) {
   const { unsent } = await project.store.read(project.id, (rows) => rows.lists())
   const hasUnsent = unsent.some(({ itemId }) => itemId && itemIds.has(itemId))
-  if (hasUnsent) await sync.sendAll().catch(rethrowIfCutOff)
+  if (!hasUnsent) return
+
+  const { state } = project.store
+  const isOutstanding = (photo: DevicePhoto) =>
+    itemIds.has(photo.itemId) && photo.uploadState !== "uploaded"
+  let stopWatching = () => {}
+  // The queue may hold hundreds of other photos, and the link need not wait for those.
+  const uploaded = new Promise<void>((resolve) => {
+    const check = () => {
+      if (!state.getState().opened[project.id]?.photos.some(isOutstanding)) resolve()
+    }
+    stopWatching = state.subscribe(check)
+    check()
+  })
+  await Promise.race([sync.sendAll(), uploaded.then(sync.records)])
+    .catch(rethrowIfCutOff)
+    .finally(stopWatching)
 }
 
 /** A round also fails for a fault in another project, which must not hold up this one. */

@@ -1,6 +1,7 @@
 import { endpoints } from "@fixvouch/api"
 import { screen } from "@testing-library/react-native"
 import { deleteItems } from "@/store/item-actions"
+import { storeOlderWork } from "../../../dev/older-work"
 import { backend, launchApp, press, see, seedItem, seedPhoto, seeNo, server } from "./support"
 import { seeFile, startInProject, takePhoto } from "./support/site-walk"
 
@@ -161,4 +162,14 @@ test("a viewer can look at an item and its photo, and is offered nothing else", 
   await press("Photo 1")
   await see("This photo hasn't reached this phone")
   expect(buttonNames()).toEqual(["Close"])
+})
+
+test("an item of older device work offers no action", async () => {
+  const services = { readAsset: async () => new Uint8Array(await backend.jpeg()) }
+  await launchApp({ services, prepare: storeOlderWork })
+  await press("Older device work")
+  await press(/Mill Lane cottage/)
+  await press(/Water stain on the ceiling/)
+  await see("Item 1")
+  expect(buttonNames()).toEqual(["Back", "Photo 1"])
 })

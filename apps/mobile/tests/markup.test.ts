@@ -10,7 +10,7 @@ import {
   seedPhoto,
   server,
 } from "./support"
-import { seeFile, startInProject } from "./support/site-walk"
+import { describeItem, seeFile, startInProject, takePhoto } from "./support/site-walk"
 
 async function openMarkup(label = "Mark up") {
   await press(label)
@@ -164,4 +164,30 @@ test("a photo from another phone is fetched, marked up, and its markup sent back
 
   const { photos } = (await user.pull(projectId)).records
   expect(photos[0].markup).toEqual({ marks: [ARROW], remoteKey: expect.any(String) })
+})
+
+test("a draft's marked photo reaches the server only once the draft is an item", async () => {
+  const user = await backend.signIn(server)
+  const { phone, project } = await startInProject({ user })
+  async function photosOnServer() {
+    await phone.sync()
+    return (await user.pull(project.id)).records.photos
+  }
+  await press("New item")
+  await takePhoto()
+  await press("Photo 1")
+  await openMarkup()
+  drawArrow()
+  await saveMarkup()
+  expect(await photosOnServer()).toEqual([])
+
+  await press("Close")
+  await press("Next")
+  await describeItem()
+  await press("Save")
+  await see("Item 1 saved")
+  const remoteKey = expect.any(String)
+  expect(await photosOnServer()).toMatchObject([
+    { remoteKey, markup: { marks: [ARROW], remoteKey } },
+  ])
 })

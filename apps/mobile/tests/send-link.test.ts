@@ -13,6 +13,7 @@ import {
   server,
 } from "./support"
 import {
+  blockUploads,
   fromProjectMenu,
   itemsOnServer,
   linksOf,
@@ -149,6 +150,21 @@ test("she need not wait for an upload that crawls", async () => {
   await press("Don't wait")
   await press("Send anyway")
   await see("Link ready")
+})
+
+test("a link does not wait for the photos of another project", async () => {
+  const { phone, project, items } = await openSite()
+  const other = await seedProject(phone.store(), { name: "Mews House" })
+  const unblock = blockUploads(phone)
+  await seedPhoto(other, await seedItem(other))
+  await seedPhoto(project, items[0].id)
+  await startLinkFor("Novak Tiling")
+
+  unblock()
+  phone.services.http.interceptors.request.use((request) =>
+    request.params?.projectId === other.id ? new Promise(() => {}) : request,
+  )
+  await createLink()
 })
 
 test("offline it says so, and work made meanwhile goes up with the next try", async () => {

@@ -29,8 +29,9 @@ export function LinkSettings(props: LinkSettingsProps) {
     <>
       <ListRow
         icon={HardHat}
-        title="Contractor"
-        value={contractor?.name ?? "Choose"}
+        title={contractor?.name ?? "Contractor"}
+        value={contractor ? undefined : "Choose"}
+        accessibilityHint="Chooses the contractor"
         disabled={disabled}
         onPress={() => onOpen("contractor")}
       />

@@ -53,7 +53,7 @@ export function ItemRow({
           <Text numberOfLines={2} className="leading-5 font-semibold">
             {description}
           </Text>
-          <Text variant="muted" numberOfLines={1}>
+          <Text variant="muted" numberOfLines={2}>
             <Text variant="label">#{number}</Text>
             {provisional && " (provisional)"} · {location}
           </Text>

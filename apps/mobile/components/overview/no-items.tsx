@@ -37,7 +37,7 @@ export function NoItems({ project, view }: NoItemsProps) {
     <EmptyState
       icon={Camera}
       title="No items yet"
-      message="Walk the site and photograph what needs fixing."
+      message="Walk the site and take a photo of each thing that needs fixing."
       action={{ label: "Add the first item", onPress: () => newItem.start() }}
     />
   )

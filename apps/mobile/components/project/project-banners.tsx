@@ -38,7 +38,7 @@ export function ProjectBanners({ summary }: ProjectBannersProps) {
         <Banner
           icon={Archive}
           title="Older device work"
-          message="Copy it to your account to carry on."
+          message="It can be read and reported on. To edit it, copy it to your account."
           action={{
             label: "Copy",
             onPress: () => navigation.navigate("CopyToAccount", { projectId }),

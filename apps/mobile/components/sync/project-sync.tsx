@@ -52,13 +52,11 @@ function UnsentWorkOf({ projectId }: { projectId: string }) {
     return <StrandedWork project={project} />
   }
 
-  const unsentIds = new Set(project.unsent.map(({ id }) => id))
-  const photos = project.photos.filter(({ id }) => unsentIds.has(id))
   return (
     <>
-      {photos.some(({ uploadState }) => uploadState === "uploading") && (
+      {project.unsent.some(({ type, state }) => type === "photo" && state === "waiting") && (
         <View className="px-4 pb-2">
-          <UploadProgress photos={photos} />
+          <UploadProgress photos={project.photos} />
         </View>
       )}
       {holdupsOf(project).map((holdup) => (

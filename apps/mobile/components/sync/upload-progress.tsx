@@ -1,4 +1,5 @@
 import { countOf } from "@fixvouch/domain"
+import { useState } from "react"
 import type { DevicePhoto } from "@/store/shown"
 import { StepProgress } from "./step-progress"
 
@@ -6,15 +7,14 @@ interface UploadProgressProps {
   photos: DevicePhoto[]
 }
 
+/** Photos that were uploaded before it appeared don't count, so the bar starts empty. */
 export function UploadProgress({ photos }: UploadProgressProps) {
-  const live = photos.filter((photo) => !photo.deletedAt)
-  const done = live.filter((photo) => photo.uploadState === "uploaded").length
-  if (live.length === 0) return null
-  return (
-    <StepProgress
-      label={`${done} of ${countOf(live.length, "photo")} uploaded`}
-      done={done}
-      total={live.length}
-    />
-  )
+  const left = photos.filter((photo) => photo.uploadState !== "uploaded").length
+  const [total, setTotal] = useState(left)
+  if (left > total) setTotal(left)
+  if (total === 0) return null
+
+  const done = total - left
+  const label = `${done} of ${countOf(total, "photo")} uploaded`
+  return <StepProgress label={label} done={done} total={total} />
 }

@@ -19,8 +19,6 @@ export interface Choice<Value extends ChoiceValue> {
   value: Value
   label: string
   hint?: string | null
-  /** How many things the choice stands for. */
-  count?: number
 }
 
 interface ChoiceSheetProps<Value extends ChoiceValue> extends Omit<SheetProps, "children"> {
@@ -50,7 +48,6 @@ export function ChoiceSheet<Value extends ChoiceValue>({
             aria-checked={option.value === value}
             title={option.label}
             subtitle={option.hint}
-            value={option.count?.toString()}
             trailing={<View className="w-5">{option.value === value && <Icon as={Check} />}</View>}
             onPress={() => {
               sheet.onClose()
@@ -79,12 +76,11 @@ export function MultiChoiceSheet<Value extends ChoiceValue>({
   return (
     <Sheet {...sheet}>
       <Choices options={options}>
-        {({ value, label, hint, count }) => (
+        {({ value, label, hint }) => (
           <CheckboxRow
             key={String(value)}
             title={label}
             subtitle={hint}
-            value={count?.toString()}
             checked={values.includes(value)}
             onChange={(checked) =>
               onChange(checked ? [...values, value] : values.filter((other) => other !== value))

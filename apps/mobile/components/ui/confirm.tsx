@@ -1,4 +1,4 @@
-import * as Dialog from "@rn-primitives/alert-dialog"
+import { Content, Description, Root, Title } from "@rn-primitives/alert-dialog"
 import { createContext, type PropsWithChildren, use, useState } from "react"
 import { Keyboard, ScrollView, View } from "react-native"
 import { Button } from "./button"
@@ -59,15 +59,15 @@ function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps) {
   return (
     <View className="absolute inset-0 bg-black/60">
       <ScrollView contentContainerClassName="grow justify-center px-6 py-16">
-        <Dialog.Root open onOpenChange={() => onAnswer(false)}>
-          <Dialog.Content>
+        <Root open onOpenChange={() => onAnswer(false)}>
+          <Content>
             <View className="w-full max-w-96 gap-2 self-center rounded-2xl border border-border bg-card p-5">
-              <Dialog.Title asChild>
+              <Title asChild>
                 <Text variant="heading">{title}</Text>
-              </Dialog.Title>
-              <Dialog.Description asChild>
+              </Title>
+              <Description asChild>
                 <Text className="mb-3 text-muted-foreground">{message}</Text>
-              </Dialog.Description>
+              </Description>
               <Button
                 label={confirmLabel}
                 variant={destructive ? "destructive" : "primary"}
@@ -75,8 +75,8 @@ function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps) {
               />
               <Button label={cancelLabel} variant="secondary" onPress={() => onAnswer(false)} />
             </View>
-          </Dialog.Content>
-        </Dialog.Root>
+          </Content>
+        </Root>
       </ScrollView>
     </View>
   )

@@ -51,9 +51,11 @@ export function ListRow({
         {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
       </View>
       {value ? (
-        <Text numberOfLines={2} className="max-w-[55%] text-right text-muted-foreground">
-          {value}
-        </Text>
+        <View className="max-w-[55%]">
+          <Text numberOfLines={2} className="text-right text-muted-foreground">
+            {value}
+          </Text>
+        </View>
       ) : null}
       {trailing === undefined ? chevron : trailing}
     </Pressable>

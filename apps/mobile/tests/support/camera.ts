@@ -65,7 +65,7 @@ export const expoCamera = {
 }
 
 export const imagePicker = {
-  // Like an older Android picker, it ignores the limit and reports no size.
+  // At its worst: it ignores the limit and reports no size.
   async launchImageLibraryAsync() {
     if (!Array.isArray(camera.library)) throw camera.library
     const assets = camera.library.map((shape) => ({

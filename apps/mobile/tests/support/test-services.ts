@@ -1,5 +1,4 @@
 import axios from "axios"
-import Database from "better-sqlite3"
 import { phoneServices } from "@/services/phone-services"
 import { openSqliteStorage } from "@/store/sqlite-storage"
 import { createFakeBilling } from "../../../../dev/billing/fake-billing"
