@@ -39,6 +39,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // Without scenes, an app built with Xcode 27 stops at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       {
