@@ -33,4 +33,10 @@ function project(platform) {
   }
 }
 
-module.exports = { projects: [project("ios"), project("android")], testTimeout: 120_000 }
+module.exports = {
+  projects: [project("ios"), project("android")],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  // Jest keeps each file's copy of the app in memory, so a worker that has grown is replaced.
+  workerIdleMemoryLimit: "1GB",
+}
