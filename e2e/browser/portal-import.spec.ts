@@ -3,7 +3,7 @@ import { expect, type Page } from "@playwright/test"
 import { newItem, newItems } from "../../apps/backend/tests/support/changes"
 import { createCompany } from "../../apps/backend/tests/support/companies"
 import { signIn } from "../../apps/backend/tests/support/users"
-import { projectUrl, test } from "./support/portal"
+import { button, menuItem, projectUrl, test } from "./support/portal"
 import { axeViolations } from "./support/test"
 
 const LIST = [
@@ -18,8 +18,6 @@ function chooseFile(page: Page, lines: string[]) {
   const file = { name: "snags.csv", mimeType: "text/csv", buffer: Buffer.from(lines.join("\n")) }
   return page.locator("input[type=file]").setInputFiles(file)
 }
-
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true })
 
 test("an imported list appears in the register", async ({ page, manager }) => {
   await page.goto(projectUrl(await manager.createProject(newItem(1)), "register"))
@@ -143,7 +141,7 @@ test("the register exports what its filter shows", async ({ page, manager }) => 
   await expect(page.getByText("1 item in this view")).toBeVisible()
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    button(page, "CSV file").click(),
+    menuItem(page, "CSV file").click(),
   ])
 
   expect(download.suggestedFilename()).toMatch(/^Harbour View punch list [\d-]+\.csv$/)

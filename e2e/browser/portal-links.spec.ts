@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test"
 import { newContractor, newItem, newPhoto } from "../../apps/backend/tests/support/changes"
 import { contractorBrowser, linkedProject } from "../../apps/backend/tests/support/contractor"
-import { button, projectUrl, test } from "./support/portal"
+import { button, menuItem, projectUrl, test } from "./support/portal"
 
 /** Opens the link that the portal shows, as its contractor would. */
 async function openShownLink(page: Page, pin?: string) {
@@ -15,7 +15,7 @@ async function chooseTiler(page: Page) {
 async function chooseForLink(page: Page, projectId: string, action: string) {
   await page.goto(projectUrl(projectId, "links"))
   await button(page, "Actions for the link to Novak Tiling").click()
-  await button(page, action).click()
+  await menuItem(page, action).click()
 }
 
 test("choosing a contractor ticks his items, and the link opens them with its PIN", async ({

@@ -2,7 +2,7 @@ import { portalPath } from "@fixvouch/api"
 import { expect, type Page } from "@playwright/test"
 import { editOf, newContractor, newItem } from "../../apps/backend/tests/support/changes"
 import { linkedProject, openLink } from "../../apps/backend/tests/support/contractor"
-import { button, descriptions, projectUrl, returnToTab, test } from "./support/portal"
+import { button, descriptions, menuItem, projectUrl, returnToTab, test } from "./support/portal"
 
 test("a new project opens on its empty register", async ({ page, manager }) => {
   await page.goto(portalPath())
@@ -33,7 +33,7 @@ test("the project limit is named, and the form carries on after an upgrade", asy
 test("a project can be renamed", async ({ page, manager }) => {
   await page.goto(portalPath(await manager.createProject()))
   await button(page, "Actions for Harbour View").click()
-  await button(page, "Edit project").click()
+  await menuItem(page, "Edit project").click()
   await page.getByLabel("Project name").fill("Harbour View East")
   await button(page, "Save").click()
   await expect(page.getByRole("heading", { level: 1 })).toHaveText("Harbour View East")
@@ -42,7 +42,7 @@ test("a project can be renamed", async ({ page, manager }) => {
 async function deleteProject(page: Page, projectId: string) {
   await page.goto(portalPath(projectId))
   await button(page, "Actions for Harbour View").click()
-  await button(page, "Delete project").click()
+  await menuItem(page, "Delete project").click()
   await button(page.getByRole("dialog"), "Delete project").click()
   await page.getByText("Deleted Harbour View").waitFor()
 }
@@ -90,7 +90,7 @@ for (const [bar, found] of [
 test("a contractor can be given an e-mail address", async ({ page, manager }) => {
   await page.goto(projectUrl(await manager.createProject(newContractor()), "contractors"))
   await button(page, "Actions for Novak Tiling").click()
-  await button(page, "Edit").click()
+  await menuItem(page, "Edit").click()
   await page.getByLabel("E-mail address").fill("Jan@Novak.example")
   await button(page, "Save").click()
   await expect(page.getByRole("table")).toContainText("jan@novak.example")

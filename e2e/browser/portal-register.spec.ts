@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test"
 import { newContractor, newItem, newItems } from "../../apps/backend/tests/support/changes"
-import { button, descriptions, projectUrl, test } from "./support/portal"
+import { button, descriptions, menuItem, projectUrl, test } from "./support/portal"
 
 const threeItems = () => [
   newItem(1, { description: "Cracked tile", priority: "high" }),
@@ -14,7 +14,7 @@ test("search, filter and order survive a reload", async ({ page, manager }) => {
   await button(page, "Description").click()
   await page.keyboard.type("/tile")
   await button(page.getByRole("search"), "Priority").click()
-  await page.getByLabel("High").click()
+  await page.getByRole("menuitemcheckbox", { name: "High" }).click()
   await expect(page).toHaveURL(/\?q=tile&priority=high&sort=description$/)
   await page.reload()
   await expect(descriptions(page)).toHaveText(["Broken tile", "Cracked tile"])
@@ -26,7 +26,7 @@ test("a range of items is assigned at once", async ({ page, manager }) => {
   await page.getByLabel("Select item 1").click()
   await page.getByLabel("Select item 3").click({ modifiers: ["Shift"] })
   await button(page, "Assign").click()
-  await button(page, "Novak Tiling").click()
+  await menuItem(page, "Novak Tiling").click()
   await expect(page.getByRole("row", { name: "Novak Tiling" })).toHaveCount(3)
 })
 

@@ -4,7 +4,7 @@ import { expect } from "@playwright/test"
 import { createCompany } from "../../apps/backend/tests/support/companies"
 import type { TestServer } from "../../apps/backend/tests/support/test-server"
 import { signIn, type TestUser } from "../../apps/backend/tests/support/users"
-import { button, projectUrl, returnToTab, test } from "./support/portal"
+import { button, menuItem, projectUrl, returnToTab, test } from "./support/portal"
 import { submitWork } from "./support/submitted-work"
 
 /** Someone else's company project, in which the page's user has this role. */
@@ -53,8 +53,8 @@ test("a company's manager can edit a project and cannot delete it", async ({
   const { projectId } = await joinAs("manager", server, manager)
   await page.goto(portalPath(projectId))
   await button(page, "Actions for Harbour View").click()
-  await expect(button(page, "Edit project")).toBeVisible()
-  await expect(button(page, "Delete project")).toBeHidden()
+  await expect(menuItem(page, "Edit project")).toBeVisible()
+  await expect(menuItem(page, "Delete project")).toBeHidden()
 })
 
 test("a project closes for a member who is removed", async ({ page, server, manager }) => {

@@ -2,7 +2,7 @@ import { portalPath } from "@fixvouch/api"
 import { expect, type Page } from "@playwright/test"
 import { newItem } from "../../apps/backend/tests/support/changes"
 import { newEmail, signIn } from "../../apps/backend/tests/support/users"
-import { button, descriptions, projectUrl, test } from "./support/portal"
+import { button, descriptions, menuItem, projectUrl, test } from "./support/portal"
 import { axeViolations } from "./support/test"
 
 async function askForCode(page: Page, email: string) {
@@ -40,7 +40,7 @@ test("the sign-in page has no axe violation", async ({ page }) => {
 test("signing out ends the session", async ({ page, manager }) => {
   await page.goto(portalPath())
   await page.getByTitle("Account").click()
-  await button(page, "Sign out").click()
+  await menuItem(page, "Sign out").click()
   await expect(page.getByRole("heading", { name: "Sign in to FixVouch" })).toBeVisible()
   await expect(manager.overview()).rejects.toThrow("Sign in to carry on.")
 })

@@ -42,6 +42,10 @@ export function button(scope: Page | Locator, name: string): Locator {
   return scope.getByRole("button", { name, exact: true })
 }
 
+export function menuItem(page: Page, name: string): Locator {
+  return page.getByRole("menuitem", { name, exact: true })
+}
+
 /** The descriptions of the register's rows, in order. */
 export function descriptions(page: Page): Locator {
   return page.getByRole("table", { name: "Items" }).getByRole("cell").getByRole("button")

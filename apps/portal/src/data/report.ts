@@ -19,7 +19,7 @@ function failAsOffline(): never {
 /** Null if the server does not hand the file out. */
 function fetchBytes(url: string, signal: AbortSignal): Promise<Uint8Array | null> {
   return fetch(url, { signal })
-    .then((response) => (response.ok ? response.bytes() : null))
+    .then(async (response) => (response.ok ? new Uint8Array(await response.arrayBuffer()) : null))
     .catch(failAsOffline)
 }
 

@@ -1,7 +1,8 @@
+import { OFFLINE_MESSAGE } from "@fixvouch/domain"
+import { create } from "zustand"
 import { messageOf } from "./messages"
 
 interface Notice {
-  id: number
   message: string
   failed: boolean
   undo?: () => void
@@ -9,25 +10,19 @@ interface Notice {
 
 const SHOWN_MS = 6000
 
-let notices: Notice[] = []
-let lastId = 0
-const listeners = new Set<() => void>()
+export const useNotices = create<{ notices: Notice[] }>(() => ({ notices: [] }))
 
-function publish(next: Notice[]): void {
-  notices = next
-  for (const listener of listeners) listener()
-}
-
-function show(notice: Omit<Notice, "id">): number {
-  lastId += 1
-  const kept = notices.filter(({ failed, message }) => failed && message !== notice.message)
-  publish([...kept, { ...notice, id: lastId }])
-  return lastId
+function show(notice: Notice): void {
+  // Whatever happens next, "You're offline" is out of date.
+  const stays = ({ failed, message }: Notice) =>
+    failed && message !== notice.message && message !== OFFLINE_MESSAGE
+  useNotices.setState(({ notices }) => ({ notices: [...notices.filter(stays), notice] }))
 }
 
 export function notify(message: string, undo?: () => void): void {
-  const id = show({ message, failed: false, undo })
-  setTimeout(() => dismissNotice(id), SHOWN_MS)
+  const notice = { message, failed: false, undo }
+  show(notice)
+  setTimeout(() => dismissNotice(notice), SHOWN_MS)
 }
 
 /** It stays until it is dismissed, so that no failed save goes unseen. */
@@ -35,15 +30,6 @@ export function notifyError(error: unknown): void {
   show({ message: messageOf(error), failed: true })
 }
 
-export function dismissNotice(id: number): void {
-  publish(notices.filter((notice) => notice.id !== id))
-}
-
-export function currentNotices(): Notice[] {
-  return notices
-}
-
-export function watchNotices(listener: () => void): () => void {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
+export function dismissNotice(notice: Notice): void {
+  useNotices.setState(({ notices }) => ({ notices: notices.filter((other) => other !== notice) }))
 }

@@ -67,7 +67,7 @@ export function writeView({ filter = {}, ...view }: Partial<RegisterView>): URLS
 }
 
 export function isFiltered(filter: ItemFilter): boolean {
-  return writeView({ filter }).size > 0
+  return writeView({ filter }).toString() !== ""
 }
 
 export function registerPath(projectId: string, view: Partial<RegisterView>): string {

@@ -1,10 +1,12 @@
 import { useMutation } from "@tanstack/react-query"
-import { LogOut, UserRound } from "lucide-react"
+import { LogOut, Monitor, Moon, Sun, UserRound } from "lucide-react"
 import { useState } from "react"
-import { Menu, MenuItem, MenuSeparator, Pills } from "@/components/ui"
+import { Menu, MenuItem, MenuLabel, MenuSeparator } from "@/components/ui"
 import { signOut } from "@/data/session"
 import { useSession } from "@/hooks/use-session"
 import { type Appearance, APPEARANCES, applyAppearance, storedAppearance } from "@/lib/appearance"
+
+const APPEARANCE_ICONS = { system: Monitor, light: Sun, dark: Moon }
 
 export function AccountMenu() {
   const { account } = useSession()
@@ -18,13 +20,12 @@ export function AccountMenu() {
 
   return (
     <Menu
-      className="w-64"
-      trigger={(props) => (
+      className="min-w-54"
+      trigger={
         <button
           type="button"
           title="Account"
           className="flex shrink-0 items-center gap-2.5 rounded-lg p-1.5 text-left hover:bg-foreground/7"
-          {...props}
         >
           <span className="grid size-8 shrink-0 place-items-center rounded-full border bg-card">
             <UserRound />
@@ -38,13 +39,21 @@ export function AccountMenu() {
             </span>
           </span>
         </button>
-      )}
+      }
     >
-      <p className="px-2.5 py-1.5 wrap-anywhere text-muted-foreground">{account.email}</p>
+      <MenuLabel>{account.email}</MenuLabel>
       <MenuSeparator />
-      <div className="px-2.5 py-2">
-        <Pills label="Appearance" choices={APPEARANCES} value={appearance} onChange={choose} />
-      </div>
+      <MenuLabel>Appearance</MenuLabel>
+      {APPEARANCES.map(({ value, label }) => (
+        <MenuItem
+          key={value}
+          icon={APPEARANCE_ICONS[value]}
+          chosen={value === appearance}
+          onSelect={() => choose(value)}
+        >
+          {label}
+        </MenuItem>
+      ))}
       <MenuSeparator />
       <MenuItem icon={LogOut} onSelect={() => leave.mutate()}>
         Sign out

@@ -14,12 +14,11 @@ export function ProjectSwitcher({ open, listings }: ProjectSwitcherProps) {
   return (
     <Menu
       className="min-w-54"
-      trigger={(props) => (
+      trigger={
         <button
           type="button"
           title="Switch project"
           className="mt-3 mb-2 flex items-center gap-2 rounded-lg border bg-card px-3 py-2 text-left hover:bg-muted max-lg:hidden"
-          {...props}
         >
           <span className="min-w-0 flex-1">
             <span className="line-clamp-2 font-semibold wrap-anywhere">{open.project.name}</span>
@@ -29,7 +28,7 @@ export function ProjectSwitcher({ open, listings }: ProjectSwitcherProps) {
           </span>
           <ChevronsUpDown className="text-muted-foreground" />
         </button>
-      )}
+      }
     >
       {listings.map(({ project }) => (
         <MenuItem

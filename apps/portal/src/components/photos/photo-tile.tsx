@@ -34,7 +34,7 @@ export function PhotoTile({ name, onRemove, children }: PhotoTileProps) {
 /** As the only tile, it takes the whole row. */
 export function AddPhotosTile({ onFiles }: { onFiles: (files: File[]) => void }) {
   return (
-    <label className="relative flex min-h-22 cursor-pointer flex-col items-center justify-center rounded-lg border border-dashed border-input text-xs text-muted-foreground only:col-span-full hover:bg-muted has-focus-visible:outline-2">
+    <label className="relative flex min-h-22 cursor-pointer flex-col items-center justify-center rounded-lg border border-dashed border-input text-xs text-muted-foreground only:col-span-full hover:bg-muted focus-within:outline-2">
       <ImagePlus className="mb-1.5 size-5" />
       <span className="font-medium text-foreground">Add photos</span> or drop them
       <input

@@ -33,11 +33,11 @@ export function BulkBar({ items, onClear }: { items: Item[]; onClear: () => void
       {!items.some((item) => item.deletedAt) && (
         <>
           <Menu
-            trigger={(props) => (
-              <Button variant="ghost" icon={HardHat} disabled={busy} {...props}>
+            trigger={
+              <Button variant="ghost" icon={HardHat} disabled={busy}>
                 Assign
               </Button>
-            )}
+            }
           >
             {assignees.map(({ value, label }) => (
               <MenuItem key={value} onSelect={() => update(items, { contractorId: value })}>
@@ -46,11 +46,11 @@ export function BulkBar({ items, onClear }: { items: Item[]; onClear: () => void
             ))}
           </Menu>
           <Menu
-            trigger={(props) => (
-              <Button variant="ghost" icon={ChevronsUp} disabled={busy} {...props}>
+            trigger={
+              <Button variant="ghost" icon={ChevronsUp} disabled={busy}>
                 Priority
               </Button>
-            )}
+            }
           >
             {PRIORITY_CHOICES.map(({ value, label }) => (
               <MenuItem key={value} onSelect={() => update(items, { priority: value })}>

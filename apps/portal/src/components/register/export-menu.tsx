@@ -1,7 +1,7 @@
 import { countOf, type ExportFormat, type ItemFilter } from "@fixvouch/domain"
 import { useMutation } from "@tanstack/react-query"
 import { Download, FileSpreadsheet, FileText } from "lucide-react"
-import { Button, Menu, MenuItem } from "@/components/ui"
+import { Button, Menu, MenuItem, MenuLabel } from "@/components/ui"
 import { exportRegister } from "@/data/spreadsheets"
 import { useProject } from "@/hooks/use-project"
 
@@ -19,15 +19,13 @@ export function ExportMenu({ filter, count }: ExportMenuProps) {
 
   return (
     <Menu
-      trigger={(props) => (
-        <Button icon={Download} busy={isPending} disabled={count === 0} {...props}>
+      trigger={
+        <Button icon={Download} busy={isPending} disabled={count === 0}>
           Export
         </Button>
-      )}
+      }
     >
-      <p className="px-2.5 py-1.5 text-xs text-muted-foreground">
-        {countOf(count, "item")} in this view
-      </p>
+      <MenuLabel>{countOf(count, "item")} in this view</MenuLabel>
       <MenuItem icon={FileSpreadsheet} onSelect={() => exportAs("xlsx")}>
         Excel workbook
       </MenuItem>

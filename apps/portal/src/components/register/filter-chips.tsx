@@ -1,6 +1,6 @@
 import { ChevronDown } from "lucide-react"
 import type { ReactNode } from "react"
-import { CheckboxRow, Chip, type Choice, Menu } from "@/components/ui"
+import { Chip, type Choice, Menu, MenuCheckbox } from "@/components/ui"
 import { toggled } from "@/lib/choices"
 
 interface ChipMenuProps {
@@ -13,12 +13,12 @@ interface ChipMenuProps {
 export function ChipMenu({ label, summary, children }: ChipMenuProps) {
   return (
     <Menu
-      trigger={(props) => (
-        <Chip active={Boolean(summary)} {...props}>
+      trigger={
+        <Chip active={Boolean(summary)}>
           <span className="truncate">{summary ? `${label}: ${summary}` : label}</span>
           <ChevronDown className="-mr-1 size-3.5 opacity-70" />
         </Chip>
-      )}
+      }
     >
       {children}
     </Menu>
@@ -38,14 +38,13 @@ export function MultiChip<Value>({ label, choices, chosen = [], onChange }: Mult
   return (
     <ChipMenu label={label} summary={only?.label ?? count}>
       {choices.map(({ value, label: name }) => (
-        <CheckboxRow
+        <MenuCheckbox
           key={String(value)}
           checked={chosen.includes(value)}
-          onChange={() => onChange(toggled(chosen, value))}
-          className="rounded-md px-2.5 hover:bg-muted"
+          onToggle={() => onChange(toggled(chosen, value))}
         >
-          <span className="truncate">{name}</span>
-        </CheckboxRow>
+          {name}
+        </MenuCheckbox>
       ))}
     </ChipMenu>
   )

@@ -14,10 +14,15 @@ export function Input({ className, ...props }: ComponentProps<"input">) {
   return <input className={cn(CONTROL, className)} {...props} />
 }
 
-export function Textarea({ className, ...props }: ComponentProps<"textarea">) {
+/** It grows with its text. In a browser that cannot do that, it has four rows and a handle. */
+export function Textarea(props: ComponentProps<"textarea">) {
   return (
     <textarea
-      className={cn(CONTROL, "field-sizing-content max-h-64 min-h-16 resize-none py-2", className)}
+      rows={4}
+      className={cn(
+        CONTROL,
+        "field-sizing-content max-h-64 min-h-16 py-2 supports-[field-sizing:content]:resize-none",
+      )}
       {...props}
     />
   )

@@ -1,4 +1,5 @@
 import { useId } from "react"
+import { cn } from "@/lib/cn"
 import type { Choice } from "./controls"
 
 interface PillsProps<Value> {
@@ -23,7 +24,10 @@ export function Pills<Value extends string | number>({
         {choices.map((choice) => (
           <label
             key={choice.value}
-            className="relative flex h-7.5 flex-1 items-center justify-center rounded-full px-2.5 font-medium whitespace-nowrap text-muted-foreground has-checked:bg-background has-checked:text-foreground has-checked:shadow-sm pointer-coarse:h-10"
+            className={cn(
+              "relative flex h-7.5 flex-1 items-center justify-center rounded-full px-2.5 font-medium whitespace-nowrap pointer-coarse:h-10",
+              choice.value === value ? "bg-background shadow-sm" : "text-muted-foreground",
+            )}
           >
             <input
               type="radio"
