@@ -20,7 +20,9 @@ const PROCESSES = [
   { name: "contractor", command: "vite build apps/contractor --watch --logLevel error" },
   {
     name: "expo",
-    command: `expo start dev --go --port ${PORTS.expo}`,
+    command: `expo start --go --port ${PORTS.expo}`,
+    // Uniwind looks for its style sheet in the working folder, and styles nothing without it.
+    cwd: "dev",
     env: {
       EXPO_PUBLIC_API_URL: PUBLIC_URL.origin,
       REACT_NATIVE_PACKAGER_HOSTNAME: PUBLIC_URL.hostname,

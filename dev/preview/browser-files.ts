@@ -28,7 +28,7 @@ export async function openBrowserFiles(): Promise<Files> {
 
     write: (path, bytes) => keep(path, new Blob([new Uint8Array(bytes)])),
 
-    list(folder) {
+    async list(folder) {
       const names = pathsIn(folder).flatMap((path) => path.slice(folder.length + 1).split("/", 1))
       return [...new Set(names)]
     },

@@ -22,6 +22,7 @@ export async function previewServices() {
   return {
     http: axios.create({ baseURL: location.origin }),
     files: await openBrowserFiles(),
+    removeCached: (uri) => URL.revokeObjectURL(uri),
     accountStorage: browserAccountStorage,
     sessionToken: {
       load: async () => localStorage.getItem(TOKEN_KEY),
