@@ -24,5 +24,5 @@ async function finishPick(device: Device) {
 
   notify.info("Adding the photos you picked to their item")
   await store.open(projectId)
-  await takeInPhotos(store, pick.target, pick.uris)
+  await takeInPhotos(device.services, store, pick.target, pick.uris)
 }

@@ -10,6 +10,7 @@ import { arrivingPhotos, type PhotoTarget, takeInPhotos } from "@/lib/photo-inta
 import { pickFromLibrary } from "@/lib/photo-library"
 import type { PendingAction } from "@/navigation/pending-action"
 import type { Routes } from "@/navigation/routes"
+import { useServices } from "./use-device"
 import { usePlan } from "./use-plan"
 import type { OpenProject } from "./use-project"
 
@@ -29,6 +30,7 @@ export function usePhotoIntake(
   params: Routes["Camera"],
 ) {
   const navigation = useNavigation()
+  const services = useServices()
   const confirm = useConfirm()
   const plan = usePlan()
   const { projectId, itemId, carried, closing, openLibrary } = params
@@ -44,7 +46,7 @@ export function usePhotoIntake(
   const count = photos.length + arriving
   const room = closing ? Infinity : roomLeft("photos", count, plan.isUnlimited(project.project))
 
-  const add = (uris: string[]) => void takeInPhotos(project.store, target, uris)
+  const add = (uris: string[]) => void takeInPhotos(services, project.store, target, uris)
 
   function withRoom(pending: PendingAction, proceed: () => void) {
     if (room > 0) proceed()

@@ -1,5 +1,6 @@
 import type { Photo } from "@fixvouch/domain"
 import { createStore } from "zustand"
+import type { Services } from "@/services/services"
 import type { Carried } from "@/store/draft-actions"
 import { addPhoto } from "@/store/photo-actions"
 import type { RecordStore } from "@/store/record-store"
@@ -21,7 +22,12 @@ function countArriving(itemId: string, change: number) {
 }
 
 /** Carries on whichever screen she goes to. A photo that fails is reported and stops no other. */
-export async function takeInPhotos(store: RecordStore, target: PhotoTarget, uris: string[]) {
+export async function takeInPhotos(
+  { removeCached }: Services,
+  store: RecordStore,
+  target: PhotoTarget,
+  uris: string[],
+) {
   const { projectId, itemId, kind, carried = {} } = target
   const project = { store, id: projectId }
   countArriving(itemId, uris.length)
@@ -32,6 +38,7 @@ export async function takeInPhotos(store: RecordStore, target: PhotoTarget, uris
       notify.error(error)
     } finally {
       countArriving(itemId, -1)
+      removeCached(uri)
     }
   }
 }

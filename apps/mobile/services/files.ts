@@ -8,7 +8,7 @@ export interface Files {
   /** The file appears whole or not at all. */
   write(path: string, bytes: Uint8Array): Promise<void>
   /** The names of the files and folders in a folder. */
-  list(folder: string): string[]
+  list(folder: string): Promise<string[]>
   /** Removes a file or a folder, if it is there. */
   remove(path: string): Promise<void>
 }

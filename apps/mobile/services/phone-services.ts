@@ -3,7 +3,7 @@ import * as SecureStore from "expo-secure-store"
 import { billingWithoutStore } from "./billing"
 import { phoneAccountStorage } from "./phone-account-storage"
 import { PhoneDayPicker } from "./phone-day-picker"
-import { phoneFiles } from "./phone-files"
+import { phoneFiles, phoneRemoveCached } from "./phone-files"
 import { phoneReadAsset } from "./phone-read-asset"
 import { phoneSharePdf } from "./phone-share-pdf"
 import type { Services } from "./services"
@@ -14,6 +14,7 @@ export function phoneServices(): Services {
   return {
     http: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
     files: phoneFiles,
+    removeCached: phoneRemoveCached,
     accountStorage: phoneAccountStorage(),
     sessionToken: {
       load: () => SecureStore.getItemAsync(TOKEN_KEY),

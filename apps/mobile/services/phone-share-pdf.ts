@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system"
 import { shareAsync } from "expo-sharing"
 import { explainSaveFailure } from "../store/save-failure"
+import { writeWhole } from "./phone-files"
 
 export async function phoneSharePdf(fileName: string, bytes: Uint8Array): Promise<void> {
   const folder = new Directory(Paths.cache, "reports")
@@ -9,7 +10,7 @@ export async function phoneSharePdf(fileName: string, bytes: Uint8Array): Promis
     // The other app may still read a file after the sheet closes, so it stays until the next one.
     if (folder.exists) folder.delete()
     folder.create()
-    file.write(bytes)
+    writeWhole(file, bytes)
   } catch (error) {
     explainSaveFailure(error)
   }

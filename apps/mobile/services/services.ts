@@ -15,6 +15,8 @@ export interface Services {
   /** Its `baseURL` is the server's address. */
   http: AxiosInstance
   files: Files
+  /** Deletes the full-size copy that the camera or the photo picker made for the app. */
+  removeCached: (uri: string) => void
   /** A database for each account, so that two people on one phone never see each other's work. */
   accountStorage: {
     open(userId: string): Promise<RecordStorage>

@@ -59,8 +59,8 @@ export class PhotoFolder {
   }
 
   /** Tells which of a project's images are here, from one look at its folder. */
-  inventory(projectId: string): (image: ImageRef, size: PhotoSize) => boolean {
-    const names = this.files.list(`${this.root}/${projectId}`)
+  async inventory(projectId: string): Promise<(image: ImageRef, size: PhotoSize) => boolean> {
+    const names = await this.files.list(`${this.root}/${projectId}`)
     const present = new Set(names.map((name) => this.inProject(projectId, name)))
     return (image, size) =>
       this.possiblePaths(image).some((path) => present.has(fileOf(path, size)))
@@ -105,7 +105,7 @@ export class PhotoFolder {
 
   async keepOnlyNamed(projectId: string, lists: ProjectLists): Promise<void> {
     const folder = `${this.root}/${projectId}`
-    const fileNames = this.files.list(folder)
+    const fileNames = await this.files.list(folder)
     if (fileNames.length === 0) return
 
     const named = new Set<string | null | undefined>()
@@ -120,7 +120,7 @@ export class PhotoFolder {
   }
 
   async keepOnlyProjects(projectIds: string[]): Promise<void> {
-    for (const folder of this.files.list(this.root)) {
+    for (const folder of await this.files.list(this.root)) {
       if (folder !== LOGOS && !projectIds.includes(folder)) await this.removeProject(folder)
     }
   }

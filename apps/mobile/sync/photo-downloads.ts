@@ -82,7 +82,7 @@ export class PhotoDownloads {
 
     const sizes = keep === "all" ? PHOTO_SIZES : (["thumb"] as const)
     const marked = keep === "all" ? pictures.filter((picture) => picture.markup) : []
-    const isHere = this.store.photos.inventory(project.id)
+    const isHere = await this.store.photos.inventory(project.id)
     return [
       ...pictures.map((picture) => imageOf(project.id, picture)),
       ...marked.map((picture) => imageOf(project.id, picture, true)),

@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native"
+import { Paths } from "expo-file-system"
 import * as Linking from "expo-linking"
 import { AppState } from "react-native"
 import { addContractor } from "@/store/project-actions"
@@ -85,6 +86,16 @@ test("Save and next keeps the location, contractor and due date, and nothing els
     priority: "medium",
     notes: null,
   })
+})
+
+test("the camera's full-size file does not stay in the cache", async () => {
+  await startInProject()
+  const cached = Paths.cache.info().files
+  await press("New item")
+
+  await takePhoto()
+
+  expect(Paths.cache.info().files).toEqual(cached)
 })
 
 test("the torch stays on for the next item", async () => {

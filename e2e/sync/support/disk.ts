@@ -34,7 +34,7 @@ export class Disk {
         adopt: guarded((uri, path) => this.files.set(path, bytesIn(this.cache, uri))),
         write: guarded((path, bytes) => this.files.set(path, bytes)),
         remove: guarded((path) => [path, ...under(path)].map((file) => this.files.delete(file))),
-        list: (folder) => [
+        list: async (folder) => [
           ...new Set(
             under(folder).map((path) => path.slice(folder.length + 1).replace(/\/.*/, "")),
           ),

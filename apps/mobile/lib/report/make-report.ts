@@ -62,20 +62,20 @@ export async function makeReport(job: ReportJob): Promise<FinishedReport | null>
 
 async function countMissingAfterFetching(job: ReportJob): Promise<number> {
   const { project, options, session, signal } = job
-  function findMissing() {
-    const isHere = project.store.photos.inventory(project.id)
+  async function findMissing() {
+    const isHere = await project.store.photos.inventory(project.id)
     return reportPictures(project, options)
       .map(({ photo, size }) => ({ image: imageOf(project.id, photo), size }))
       .filter(({ image, size }) => !isHere(image, size))
   }
 
-  const missing = findMissing()
+  const missing = await findMissing()
   if (missing.length === 0 || !session || !project.store.synced) return missing.length
 
   const onProgress = (fraction: number) => job.onProgress({ stage: "Fetching photos", fraction })
   onProgress(0)
   await fetchImages(session.sync.downloads, missing, { signal, onProgress })
-  return findMissing().length
+  return (await findMissing()).length
 }
 
 async function loadLogo({ sync, store }: Session, key: string): Promise<Uint8Array | null> {

@@ -31,6 +31,12 @@ jest.mock("react-native-view-shot", () => require("./camera").viewShot)
 // The preset's `randomUUID` answers undefined, with which every id would equal every other.
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }))
 
+// The preset's mock of the older API does not see the files of the newer one.
+jest.mock("expo-file-system/legacy", () => {
+  const { Directory } = require("expo-file-system")
+  return { readDirectoryAsync: async (uri) => new Directory(uri).info().files }
+})
+
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
 jest.mock("expo/dom/internal", () => ({ WebView: "WebView" }))
 
