@@ -1,8 +1,8 @@
-import { type ItemInput, itemInput } from "@fixvouch/domain"
+import { EMPTY_ITEM, itemInput, type ItemInput } from "@fixvouch/domain"
 import { useMutation } from "@tanstack/react-query"
 import { useState } from "react"
 import type { CaptureParams } from "@/navigation/routes"
-import { editItems, EMPTY_DRAFT, finishDraft, saveDraft } from "@/store/item-actions"
+import { editItems, finishDraft, saveDraft } from "@/store/item-actions"
 import type { OpenProject } from "./use-project"
 
 type Typed = Partial<ItemInput>
@@ -16,7 +16,7 @@ export type ItemForm = ReturnType<typeof useItemForm>
 export function useItemForm(project: OpenProject, { itemId, carried }: CaptureParams) {
   const item = project.items.find(({ id }) => id === itemId)
   const draft = project.drafts.find(({ id }) => id === itemId)
-  const stored: ItemInput = item ?? draft ?? { ...EMPTY_DRAFT, ...carried }
+  const stored: ItemInput = item ?? draft ?? { ...EMPTY_ITEM, ...carried }
 
   const [opened] = useState(stored)
   const [typed, setTyped] = useState<Typed>({})

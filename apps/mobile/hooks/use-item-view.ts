@@ -1,6 +1,6 @@
-import { filterItems, type Grouping, type ItemFilter } from "@fixvouch/domain"
+import { filterItems, type Grouping, groupsOf, type ItemFilter } from "@fixvouch/domain"
 import { useDeferredValue, useMemo, useState } from "react"
-import { groupsOf, itemRows } from "@/lib/overview-rows"
+import { itemRows } from "@/lib/overview-rows"
 import type { OpenProject } from "./use-project"
 import { useToday } from "./use-today"
 

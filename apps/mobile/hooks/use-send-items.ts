@@ -1,5 +1,5 @@
 import { type Api, hasCode } from "@fixvouch/api"
-import { itemsWithStuckPhotos, stuckPhotosWarning } from "@fixvouch/domain"
+import { itemsWithStuckPhotos, MOVE_QUESTION, stuckPhotosQuestion } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { useConfirm } from "@/components/ui"
@@ -23,17 +23,12 @@ export function useSendItems(project: ProjectRef) {
     const { items, photos } = await project.store.read(project.id, (rows) => rows.lists())
     const stuck = itemsWithStuckPhotos(items, photos).filter(({ id }) => itemIds.has(id))
     if (stuck.length === 0) return true
-    return confirm({
-      title: "Not every photo is uploaded",
-      message: stuckPhotosWarning(stuck.sort((a, b) => a.number - b.number)),
-      confirmLabel: "Send anyway",
-    })
+    return confirm(stuckPhotosQuestion(stuck.sort((a, b) => a.number - b.number)))
   }
 
   async function askToMove<Result>(error: unknown, api: Api, put: Put<Result>) {
     if (!hasCode(error, "confirmation_needed")) throw error
-    const question = { title: "Move these items?", confirmLabel: "Move and send" }
-    return (await confirm({ ...question, message: error.message })) ? put(api, true) : null
+    return (await confirm({ ...MOVE_QUESTION, message: error.message })) ? put(api, true) : null
   }
 
   /** Null if the user thought better of it. */

@@ -1,9 +1,5 @@
 import {
-  type Contractor,
   countByStatus,
-  groupByContractor,
-  groupByLocation,
-  type Grouping,
   type Item,
   type ItemGroup,
   type Progress,
@@ -25,11 +21,6 @@ export type OverviewRow =
   | GroupRow
   | { type: "item"; key: string; item: Item }
   | { type: "draft"; key: string; draft: Draft }
-
-export function groupsOf(items: Item[], contractors: Contractor[], grouping: Grouping) {
-  if (grouping === "none") return null
-  return grouping === "location" ? groupByLocation(items) : groupByContractor(items, contractors)
-}
 
 /** The shown items, each group under its heading. A group with nothing to show is left out. */
 export function itemRows(shown: Item[], groups: ItemGroup<Item>[] | null): OverviewRow[] {

@@ -1,18 +1,9 @@
-import { type ItemInput, itemInput, type ItemValues } from "@fixvouch/domain"
+import { EMPTY_ITEM, itemInput, type ItemInput, type ItemValues } from "@fixvouch/domain"
 import { withChanges } from "./edits"
 import { itemValues, newItemRow } from "./new-rows"
 import type { ProjectRef, RecordStore } from "./record-store"
 import type { RowOf } from "./rows"
 import { shownItem } from "./shown"
-
-export const EMPTY_DRAFT: ItemInput = {
-  description: "",
-  location: "",
-  priority: "medium",
-  contractorId: null,
-  dueDate: null,
-  notes: null,
-}
 
 export function newDraftRow(
   store: RecordStore,
@@ -20,7 +11,7 @@ export function newDraftRow(
   typed?: Partial<ItemInput>,
 ): RowOf<"draft"> {
   const createdAt = store.now().toISOString()
-  return { type: "draft", record: { ...EMPTY_DRAFT, ...typed, id, createdAt } }
+  return { type: "draft", record: { ...EMPTY_ITEM, ...typed, id, createdAt } }
 }
 
 /** Makes the draft if it is new. Its id will be the item's. */

@@ -1,6 +1,17 @@
 // A record before its first edit. The device and the server both lay the edits over these.
 // Spreads come last: V8 gives an object that adds fields after one a hidden class of its own.
+import type { ItemInput } from "./inputs"
 import type { Contractor, Item, Photo, Project } from "./records"
+
+/** What the form for a new item starts with. */
+export const EMPTY_ITEM: ItemInput = {
+  description: "",
+  location: "",
+  priority: "medium",
+  contractorId: null,
+  dueDate: null,
+  notes: null,
+}
 
 function blank(createdAt: string) {
   return { version: 0, createdAt, updatedAt: createdAt, deletedAt: null }
@@ -25,15 +36,10 @@ export function blankItem(
   createdAt: string,
 ): Item {
   return {
-    description: "",
-    location: "",
-    priority: "medium",
-    contractorId: null,
-    dueDate: null,
-    notes: null,
     status: "open",
     returnReason: null,
     imported: false,
+    ...EMPTY_ITEM,
     ...fixed,
     ...blank(createdAt),
   }

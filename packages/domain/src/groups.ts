@@ -32,3 +32,9 @@ export function groupByContractor<T extends Pick<Item, "contractorId">>(
     .map(([key, group]) => ({ key, title: names.get(key) ?? NO_CONTRACTOR, items: group }))
     .sort((a, b) => Number(!a.key) - Number(!b.key) || compareNaturally(a.title, b.title))
 }
+
+/** Null without a grouping. */
+export function groupsOf(items: Item[], contractors: Contractor[], grouping: Grouping) {
+  if (grouping === "none") return null
+  return grouping === "location" ? groupByLocation(items) : groupByContractor(items, contractors)
+}

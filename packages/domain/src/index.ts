@@ -1,6 +1,7 @@
 export * from "./accounts"
 export * from "./blank-records"
 export * from "./changes"
+export * from "./contractors"
 export * from "./days"
 export * from "./edit-item"
 export * from "./file-names"

@@ -3,6 +3,9 @@ import { type Status, STATUSES } from "./vocabulary"
 
 export type StatusCounts = Record<Status, number>
 
+/** A bar fills from the left as work nears acceptance. */
+export const DONE_FIRST: Status[] = ["accepted", "awaiting_review", "returned", "sent", "open"]
+
 export interface Progress {
   total: number
   /** Everything that is not accepted yet. */

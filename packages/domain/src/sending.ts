@@ -44,16 +44,22 @@ export function itemsWithStuckPhotos(items: Item[], photos: Photo[]): Item[] {
 const MOST_NAMED = 5
 const LONGEST_NAME = 60
 
-/** Asked before "Send anyway". */
-export function stuckPhotosWarning(items: Item[]): string {
+export function stuckPhotosQuestion(items: Item[]) {
   const lines = items.slice(0, MOST_NAMED).map(({ number, description }) => {
     const letters = Array.from(description.replace(/\s+/g, " "))
     const ending = letters.length > LONGEST_NAME ? "…" : ""
     return `#${number} ${letters.slice(0, LONGEST_NAME).join("")}${ending}`
   })
   if (items.length > MOST_NAMED) lines.push(`and ${items.length - MOST_NAMED} more`)
-  return `${lines.join("\n")}\n\nA photo is still on the phone that took it, perhaps a colleague's. The contractor sees a placeholder until it arrives.`
+  return {
+    title: "Not every photo is uploaded",
+    message: `${lines.join("\n")}\n\nA photo is still on the phone that took it, perhaps a colleague's. The contractor sees a placeholder until it arrives.`,
+    confirmLabel: "Send anyway",
+  }
 }
+
+/** Asked before items are taken from another contractor or link. The server words the message. */
+export const MOVE_QUESTION = { title: "Move these items?", confirmLabel: "Move and send" }
 
 /** In hours, so that time zones and their clock changes play no part. */
 export function expiryAfter(now: Date, days: LinkDays): Date {

@@ -10,6 +10,11 @@ export const PRIORITY_LABELS: Record<Priority, string> = {
   critical: "Critical",
 }
 
+export const PRIORITY_CHOICES = PRIORITIES.map((value) => ({
+  value,
+  label: PRIORITY_LABELS[value],
+}))
+
 export const STATUSES = ["open", "sent", "awaiting_review", "returned", "accepted"] as const
 export type Status = (typeof STATUSES)[number]
 
@@ -20,6 +25,8 @@ export const STATUS_LABELS: Record<Status, string> = {
   returned: "Returned",
   accepted: "Accepted",
 }
+
+export const STATUS_CHOICES = STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }))
 
 export type Tone = "neutral" | "info" | "warning" | "danger" | "success"
 

@@ -6,7 +6,7 @@ import {
   itemsWithStuckPhotos,
   shareText,
   STATUSES,
-  stuckPhotosWarning,
+  stuckPhotosQuestion,
 } from "../src"
 import { sampleItem } from "./sample-item"
 
@@ -49,7 +49,9 @@ test("a photo is stuck while the server lacks its file or its marked copy", () =
 
 test("the warning about stuck photos names five items and counts the rest", () => {
   const items = [1, 2, 3, 4, 5, 6, 7].map((number) => item(number))
-  expect(stuckPhotosWarning(items)).toContain("#4 Cracked tile\n#5 Cracked tile\nand 2 more")
+  expect(stuckPhotosQuestion(items).message).toContain(
+    "#4 Cracked tile\n#5 Cracked tile\nand 2 more",
+  )
 })
 
 test("a link is offered only the extensions that make it last longer", () => {

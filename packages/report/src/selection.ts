@@ -1,9 +1,8 @@
 // Which of a project's records a report shows.
 import {
-  compareNaturally,
+  currentContractors,
   filterItems,
-  groupByContractor,
-  groupByLocation,
+  groupsOf,
   type Item,
   type ItemGroup,
   type Photo,
@@ -24,10 +23,10 @@ export const COPY_SIZES = { small: "thumb", large: "print" } as const
 export function reportScopes({ contractors, items }: ProjectRecords) {
   const locations = items.filter((item) => !item.deletedAt).map((item) => item.location)
   return {
-    contractors: contractors
-      .filter((contractor) => !contractor.deletedAt)
-      .map(({ id, name }) => ({ value: id, label: name }))
-      .sort((a, b) => compareNaturally(a.label, b.label)),
+    contractors: currentContractors(contractors).map(({ id, name }) => ({
+      value: id,
+      label: name,
+    })),
     places: placesOf(locations).map(({ path }) => ({ value: path, label: path })),
   }
 }
@@ -50,9 +49,7 @@ export function reportItems(records: ProjectRecords, options: ReportOptions): It
 /** Without a grouping there is one group, which has no title. */
 export function reportGroups(records: ProjectRecords, options: ReportOptions): ItemGroup<Item>[] {
   const items = reportItems(records, options)
-  if (options.grouping === "location") return groupByLocation(items)
-  if (options.grouping === "contractor") return groupByContractor(items, records.contractors)
-  return items.length > 0 ? [{ key: "", title: "", items }] : []
+  return groupsOf(items, records.contractors, options.grouping) ?? [{ key: "", title: "", items }]
 }
 
 /** Every picture that the report will ask for. */

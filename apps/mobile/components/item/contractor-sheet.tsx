@@ -1,4 +1,4 @@
-import { compareNaturally, NO_CONTRACTOR } from "@fixvouch/domain"
+import { currentContractors, NO_CONTRACTOR } from "@fixvouch/domain"
 import { Pencil, Plus } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
@@ -18,10 +18,11 @@ interface ContractorSheetProps {
 
 /** Picks one of the project's contractors, and adds or edits one on the way. */
 export function ContractorSheet({ project, required, ...choice }: ContractorSheetProps) {
-  const options = project.contractors
-    .filter((contractor) => !contractor.deletedAt)
-    .sort((a, b) => compareNaturally(a.name, b.name))
-    .map(({ id, name, trade }) => ({ value: id, label: name, hint: trade }))
+  const options = currentContractors(project.contractors).map(({ id, name, trade }) => ({
+    value: id,
+    label: name,
+    hint: trade,
+  }))
   const [step, setStep] = useState<"choose" | "add" | "edit">(
     project.contractors.length === 0 ? "add" : "choose",
   )

@@ -1,3 +1,4 @@
+import { PRIORITY_CHOICES } from "@fixvouch/domain"
 import { type Ref, useImperativeHandle, useRef, useState } from "react"
 import { Field, type InputHandle, PillTabs, TextField } from "@/components/ui"
 import type { ItemForm } from "@/hooks/use-item-form"
@@ -5,7 +6,6 @@ import type { OpenProject } from "@/hooks/use-project"
 import { usedDescriptions, usedLocations } from "@/lib/suggestions"
 import { ContractorField } from "./contractor-field"
 import { DueDateField } from "./due-date-field"
-import { PRIORITY_CHOICES } from "./priority-sheet"
 import { SuggestingField } from "./suggesting-field"
 
 export interface ItemFieldsHandle {

@@ -1,10 +1,5 @@
-import { PRIORITIES, type Priority, PRIORITY_LABELS } from "@fixvouch/domain"
+import { type Priority, PRIORITY_CHOICES } from "@fixvouch/domain"
 import { ChoiceSheet } from "@/components/ui"
-
-export const PRIORITY_CHOICES = PRIORITIES.map((value) => ({
-  value,
-  label: PRIORITY_LABELS[value],
-}))
 
 interface PrioritySheetProps {
   /** Undefined for several items that differ. */

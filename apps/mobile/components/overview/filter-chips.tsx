@@ -1,17 +1,14 @@
 import {
-  compareNaturally,
+  currentContractors,
   type ItemFilter,
   NO_CONTRACTOR,
   placesOf,
-  STATUS_LABELS,
-  STATUSES,
+  PRIORITY_CHOICES,
+  STATUS_CHOICES,
 } from "@fixvouch/domain"
 import { useState } from "react"
-import { PRIORITY_CHOICES } from "@/components/item/priority-sheet"
 import { Chip, ChipRow, type Choice, ChoiceSheet, MultiChoiceSheet } from "@/components/ui"
 import type { OpenProject } from "@/hooks/use-project"
-
-const STATUS_CHOICES = STATUSES.map((value) => ({ value, label: STATUS_LABELS[value] }))
 
 interface FilterChipsProps {
   project: OpenProject
@@ -20,12 +17,10 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ project, filter, onChange }: FilterChipsProps) {
-  const contractors = project.contractors
-    .filter(
-      ({ id, deletedAt }) => !deletedAt || project.items.some((item) => item.contractorId === id),
-    )
-    .map(({ id, name, trade }) => ({ value: id, label: name, hint: trade }))
-    .sort((a, b) => compareNaturally(a.label, b.label))
+  const assigned = project.items.map((item) => item.contractorId)
+  const contractors = currentContractors(project.contractors, assigned).map(
+    ({ id, name, trade }) => ({ value: id, label: name, hint: trade }),
+  )
 
   return (
     <ChipRow>

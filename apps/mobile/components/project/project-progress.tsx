@@ -1,4 +1,5 @@
 import {
+  DONE_FIRST,
   progressOf,
   STATUS_LABELS,
   STATUS_TONES,
@@ -10,8 +11,8 @@ import { View } from "react-native"
 import { Text, TONES } from "@/components/ui"
 import { cn } from "@/lib/cn"
 
-/** The bar fills from the left as work nears acceptance. Open items are its empty track. */
-const BAR_STATUSES = ["accepted", "awaiting_review", "returned", "sent"] as const
+/** Open items are the bar's empty track. */
+const BAR_STATUSES = DONE_FIRST.filter((status) => status !== "open")
 
 interface ProjectProgressProps {
   counts: StatusCounts

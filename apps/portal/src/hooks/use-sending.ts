@@ -1,5 +1,5 @@
 import { hasCode } from "@fixvouch/api"
-import { type Item, itemsWithStuckPhotos, stuckPhotosWarning } from "@fixvouch/domain"
+import { itemsWithStuckPhotos, MOVE_QUESTION, stuckPhotosQuestion } from "@fixvouch/domain"
 import { useConfirm } from "@/components/ui"
 import { useProject } from "./use-project"
 
@@ -21,20 +21,7 @@ export function useSending() {
 
     return send(false).catch(async (error: unknown) => {
       if (!hasCode(error, "confirmation_needed")) throw error
-      const question = {
-        title: "Move these items?",
-        message: error.message,
-        confirmLabel: "Move and send",
-      }
-      return (await confirm(question)) ? send(true) : undefined
+      return (await confirm({ ...MOVE_QUESTION, message: error.message })) ? send(true) : undefined
     })
-  }
-}
-
-function stuckPhotosQuestion(items: Item[]) {
-  return {
-    title: "Some photos are not uploaded yet",
-    message: stuckPhotosWarning(items),
-    confirmLabel: "Send anyway",
   }
 }

@@ -1,9 +1,8 @@
 import {
   compareNaturally,
   type Contractor,
-  groupByContractor,
-  groupByLocation,
   type Grouping,
+  groupsOf,
   type Item,
   type ItemGroup,
   PRIORITIES,
@@ -46,10 +45,9 @@ export function rowsOf(
   grouping: Grouping,
   contractors: Contractor[],
 ): RegisterRow[] {
-  if (grouping === "none") return items
-  const groups =
-    grouping === "location" ? groupByLocation(items) : groupByContractor(items, contractors)
-  return groups.flatMap((group) => [group, ...group.items])
+  return (
+    groupsOf(items, contractors, grouping)?.flatMap((group) => [group, ...group.items]) ?? items
+  )
 }
 
 export function isItem(row: RegisterRow): row is Item {

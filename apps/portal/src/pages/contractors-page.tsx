@@ -1,4 +1,4 @@
-import { can, compareNaturally } from "@fixvouch/domain"
+import { can, currentContractors } from "@fixvouch/domain"
 import { HardHat, Plus } from "lucide-react"
 import { useState } from "react"
 import { ContractorDialog } from "@/components/contractors/contractor-dialog"
@@ -9,9 +9,7 @@ import { useProject } from "@/hooks/use-project"
 export function ContractorsPage() {
   const { records, role } = useProject()
   const [adding, setAdding] = useState(false)
-  const contractors = records.contractors
-    .filter(({ deletedAt }) => !deletedAt)
-    .sort((a, b) => compareNaturally(a.name, b.name))
+  const contractors = currentContractors(records.contractors)
   const add = can(role, "edit") && (
     <Button variant="primary" icon={Plus} onClick={() => setAdding(true)}>
       New contractor

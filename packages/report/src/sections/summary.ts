@@ -2,11 +2,11 @@ import {
   type Contractor,
   countByStatus,
   countOf,
+  DONE_FIRST,
   groupByContractor,
   isOverdue,
   type Item,
   progressOf,
-  type Status,
   STATUS_LABELS,
   STATUS_TONES,
   type StatusCounts,
@@ -18,8 +18,6 @@ import { oneLine } from "../layout/text"
 import { COLORS, TONES, TYPE } from "../layout/theme"
 import type { Setting } from "./parts"
 
-// A bar fills from the left as the work nears its end.
-const BAR_ORDER: Status[] = ["accepted", "awaiting_review", "returned", "sent", "open"]
 const COUNT_WIDTH = 112
 
 /** Progress, and counts by status and by contractor. */
@@ -105,7 +103,7 @@ function bar(counts: Partial<StatusCounts>, most: number, width: number): Block 
       const track = { x: left, y: top + 2.5, width, height: 7.5 }
       page.rectangle(track, COLORS.panel)
       let x = left
-      for (const status of BAR_ORDER) {
+      for (const status of DONE_FIRST) {
         const count = counts[status]
         if (!count) continue
         const length = (count / most) * width

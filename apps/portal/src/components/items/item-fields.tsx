@@ -1,9 +1,8 @@
-import { compareNaturally, NO_CONTRACTOR } from "@fixvouch/domain"
+import { compareNaturally, NO_CONTRACTOR, PRIORITY_CHOICES } from "@fixvouch/domain"
 import { useId, useMemo } from "react"
 import { ContractorField } from "@/components/contractors/contractor-field"
 import { FormInput, FormSelect, FormTextarea } from "@/components/ui"
 import { useProject } from "@/hooks/use-project"
-import { PRIORITY_CHOICES } from "@/lib/choices"
 
 export function ItemFields() {
   const { items } = useProject().records

@@ -1,4 +1,4 @@
-import { countByStatus, itemInput, progressOf } from "@fixvouch/domain"
+import { countByStatus, EMPTY_ITEM, itemInput, progressOf } from "@fixvouch/domain"
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useState } from "react"
 import { useForm, useWatch } from "react-hook-form"
@@ -15,15 +15,7 @@ import { ItemFields } from "./item-fields"
 const newItemForm = itemInput.extend(photosForm.shape)
 type NewItemForm = z.infer<typeof newItemForm>
 
-const BLANK: NewItemForm = {
-  description: "",
-  location: "",
-  priority: "medium",
-  contractorId: null,
-  dueDate: null,
-  notes: null,
-  photos: [],
-}
+const BLANK: NewItemForm = { ...EMPTY_ITEM, photos: [] }
 
 export function NewItemDialog({ onClose }: { onClose: () => void }) {
   const { records, usage } = useProject()

@@ -1,5 +1,6 @@
 import {
   countOf,
+  DONE_FIRST,
   progressOf,
   STATUS_LABELS,
   STATUS_TONES,
@@ -10,7 +11,7 @@ import { Card, SOLIDS } from "@/components/ui"
 import { useProject } from "@/hooks/use-project"
 import { cn } from "@/lib/cn"
 import { registerPath } from "@/lib/register-view"
-import { DONE_FIRST, StatusBar } from "./status-bar"
+import { StatusBar } from "./status-bar"
 
 export function ProgressCard({ counts }: { counts: StatusCounts }) {
   const { project } = useProject()

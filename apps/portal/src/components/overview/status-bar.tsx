@@ -1,9 +1,6 @@
-import { STATUS_TONES, type StatusCounts, STATUSES } from "@fixvouch/domain"
+import { DONE_FIRST, STATUS_TONES, type StatusCounts } from "@fixvouch/domain"
 import { SOLIDS } from "@/components/ui"
 import { cn } from "@/lib/cn"
-
-/** Accepted work comes first, so that the bar reads as progress. */
-export const DONE_FIRST = STATUSES.toReversed()
 
 export function StatusBar({ counts }: { counts: StatusCounts }) {
   return (

@@ -1,11 +1,11 @@
-import { type Item, NO_CONTRACTOR } from "@fixvouch/domain"
+import { type Item, NO_CONTRACTOR, PRIORITY_CHOICES } from "@fixvouch/domain"
 import { CalendarDays, ChevronsUp, HardHat, LoaderCircle, X } from "lucide-react"
 import { useState } from "react"
 import { ItemActions } from "@/components/items/item-actions"
 import { Button, IconButton, Menu, MenuItem } from "@/components/ui"
 import { useItemActions } from "@/hooks/use-item-actions"
 import { useProject } from "@/hooks/use-project"
-import { contractorChoices, PRIORITY_CHOICES } from "@/lib/choices"
+import { contractorChoices } from "@/lib/choices"
 import { DueDateDialog } from "./due-date-dialog"
 
 /**

@@ -1,10 +1,16 @@
-import { type ItemFilter, NO_CONTRACTOR, placesOf } from "@fixvouch/domain"
+import {
+  type ItemFilter,
+  NO_CONTRACTOR,
+  placesOf,
+  PRIORITY_CHOICES,
+  STATUS_CHOICES,
+} from "@fixvouch/domain"
 import { REPORT_CHOICES } from "@fixvouch/report"
 import { useRef } from "react"
 import { Button, Chip, MenuItem, SearchField } from "@/components/ui"
 import { useProject } from "@/hooks/use-project"
 import { useShortcut } from "@/hooks/use-shortcut"
-import { contractorChoices, PRIORITY_CHOICES, STATUS_CHOICES } from "@/lib/choices"
+import { contractorChoices } from "@/lib/choices"
 import { isFiltered, type RegisterView } from "@/lib/register-view"
 import { ChipMenu, MultiChip } from "./filter-chips"
 
@@ -14,7 +20,8 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ view: { filter, grouping }, onChangeView }: FilterBarProps) {
-  const { contractors } = useProject().records
+  const { contractors, items } = useProject().records
+  const assigned = items.map((item) => item.contractorId)
   const { overdue = false, deleted = false } = filter
   const change = (part: ItemFilter) => onChangeView({ filter: { ...filter, ...part } })
   const search = useRef<HTMLInputElement>(null)
@@ -47,7 +54,7 @@ export function FilterBar({ view: { filter, grouping }, onChangeView }: FilterBa
       <MultiChip
         label="Contractor"
         choices={[
-          ...contractorChoices(contractors, filter.contractorIds),
+          ...contractorChoices(contractors, assigned),
           { value: null, label: NO_CONTRACTOR },
         ]}
         chosen={filter.contractorIds}

@@ -1,8 +1,9 @@
+import { STATUS_CHOICES } from "@fixvouch/domain"
 import { REPORT_CHOICES, type ReportOptions, reportScopes } from "@fixvouch/report"
 import { useMemo } from "react"
 import { Card, CheckboxRow, Field, Pills, Select } from "@/components/ui"
 import { useProject } from "@/hooks/use-project"
-import { STATUS_CHOICES, toggled } from "@/lib/choices"
+import { toggled } from "@/lib/choices"
 
 interface OptionCardProps {
   options: ReportOptions
