@@ -1,9 +1,16 @@
 // With the `u` flag, this range matches only a surrogate that has lost its pair.
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu
 
+// Windows and Word have their own, which an export would not bring back.
+const LINE_BREAK = /\r\n?|[\v\f]/g
+
 /** Text that PostgreSQL can store: it refuses NUL and half a surrogate pair. */
 export function cleanText(text: string): string {
-  return text.replaceAll("\0", "").replace(LONE_SURROGATE, "\uFFFD").trim()
+  return text
+    .replaceAll("\0", "")
+    .replace(LONE_SURROGATE, "\uFFFD")
+    .replace(LINE_BREAK, "\n")
+    .trim()
 }
 
 // Unicode does not split these into a letter and an accent.

@@ -9,6 +9,7 @@ describe("clean text", () => {
 
   test.each([
     [" Door\0 drags\n", "Door drags"],
+    ["Fill\r\nSand\vPaint", "Fill\nSand\nPaint"],
     ["Cut off \uD83D", "Cut off \uFFFD"],
     ["Done 👍\nThanks", "Done 👍\nThanks"],
   ])("of %j is %j", (text, clean) => {

@@ -1,5 +1,6 @@
 // Which column becomes which field, judged by its heading, its values and its neighbours.
 import type { ImportChoices, ImportField } from "@fixvouch/domain"
+import { GROUP_COUNT, MARKUP_TOOL, TRADE } from "./bluebeam"
 import { mayBeNumbered, meaningOf } from "./headings"
 import { columnLetter, type Row } from "./sheet"
 import { wordsOf } from "./words"
@@ -21,8 +22,6 @@ const UNKNOWN = { field: null, rank: 1000 }
 export const ITEM_NUMBER = /^#?([a-z]{1,4}[-.]?)?\d[\d.\-/]*[a-z]?$/i
 const MEASURE = /^(ea|each|nr|no|item|count|pcs?|ls|l?m[23²³]?|[sl]f|(sq )?ft)\.?$/i
 const DRAWING = /^(page label|plan|sheet|drawing)( name)?$/
-const MARKUP_TOOL =
-  /^(arrow|callout|cloud\+?|ellipse|highlight|line|note|pen|poly(gon|line)|rectangle|stamp|text( box)?)$/i
 
 /** The columns that hold a value, by rank. */
 export function mapColumns(
@@ -34,13 +33,19 @@ export function mapColumns(
   const columns = Array.from({ length: width }, (_, index) =>
     columnAt(index, headings[index] ?? "", rows),
   )
-  return withDrawingAsLocation(asMarkupList(columns))
+  const ranked = withDrawingAsLocation(withoutMeasuredArea(columns))
     .filter((column) => column.values.length > 0)
     .sort((a, b) => a.rank - b.rank)
-    .map((column, _, ranked) => {
-      const corrected = corrections[column.letter]
-      return { ...column, field: corrected === undefined ? fieldAmong(ranked, column) : corrected }
-    })
+
+  const chosen = { ...markupListFields(ranked), ...corrections }
+  const taken = new Set(ranked.map(({ letter }) => chosen[letter]))
+  return ranked.map((column) => {
+    const choice = chosen[column.letter]
+    if (choice !== undefined) return { ...column, field: choice }
+    const field = taken.has(column.field) ? asFurtherColumn(column.field) : column.field
+    taken.add(field)
+    return { ...column, field }
+  })
 }
 
 function columnAt(index: number, heading: string, rows: Row[]): Column {
@@ -64,21 +69,34 @@ function columnAt(index: number, heading: string, rows: Row[]): Column {
   return column
 }
 
+function headed(columns: Column[], words: string): Column | undefined {
+  return columns.find(({ heading }) => wordsOf(heading) === words)
+}
+
+/** In Bluebeam's list of markups, Area is a measurement. */
+function withoutMeasuredArea(columns: Column[]): Column[] {
+  const area = headed(columns, "page label") && headed(columns, "area")
+  return columns.map((column) => (column === area ? { ...column, field: null } : column))
+}
+
 /**
- * In Bluebeam's list of markups, Area is a measurement. Unless someone has filled it in, Subject
- * only names the drawing tool, and the defect is in Comments.
+ * Unless someone has filled it in, Bluebeam's Subject names the drawing tool, or a punch key's
+ * trade. The defect is then in Comments.
  */
-function asMarkupList(columns: Column[]): Column[] {
-  const headed = (words: string) => columns.find(({ heading }) => wordsOf(heading) === words)
-  const subject = headed("subject")
-  const namesTools = subject && areMostly(subject.values, MARKUP_TOOL)
-  const comments = namesTools ? headed("comments") : undefined
-  const area = headed("page label") && headed("area")
-  return columns.map((column) => {
-    if (column === comments) return { ...column, field: "description" }
-    if (column === area || (comments && column === subject)) return { ...column, field: null }
-    return column
-  })
+function markupListFields(columns: Column[]): ImportChoices["fields"] {
+  const subject = headed(columns, "subject")
+  const text =
+    columns.find((column) => column.field === "description" && column !== subject) ??
+    headed(columns, "comments")
+  if (!subject || !text) return {}
+
+  const subjects = subject.values.filter((value) => !GROUP_COUNT.test(value))
+  if (subjects.some((value) => MARKUP_TOOL.test(value))) {
+    return { [subject.letter]: "description", [text.letter]: "description" }
+  }
+  if (!areMostly(subjects, TRADE)) return {}
+  const assigned = columns.some(({ field }) => field === "contractor")
+  return { [subject.letter]: assigned ? "notes" : "contractor", [text.letter]: "description" }
 }
 
 /** In a list without locations, the drawing that an item is pinned on is the nearest thing. */
@@ -89,11 +107,9 @@ function withDrawingAsLocation(columns: Column[]): Column[] {
   )
 }
 
-/** A location and notes take many columns. Other fields take their best; a second text is a note. */
-function fieldAmong(ranked: Column[], column: Column): ImportField | null {
-  const { field } = column
-  if (field === "location" || field === "notes") return field
-  if (ranked.find((other) => other.field === field) === column) return field
+/** A location, a status and notes take many columns. A second text is a note. */
+function asFurtherColumn(field: ImportField | null): ImportField | null {
+  if (field === "location" || field === "status" || field === "notes") return field
   return field === "description" ? "notes" : null
 }
 

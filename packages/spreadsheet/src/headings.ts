@@ -9,6 +9,7 @@ const NUMBER = "(no|nr|num|number|id|ref|reference)"
 const NAMED = `( (${NUMBER}|name))?`
 const FIRM = "(contractor|sub ?contractor|sub|subbie|company|vendor|supplier|organi[sz]ation)"
 const NEEDED = "(required|needed|to be (done|taken|completed))"
+const PLANNED = "(target|planned|required|expected|agreed|scheduled|estimated|est)"
 
 /** Within a field, the best heading comes first. For a location, the outermost place does. */
 const HEADINGS: [ImportField, string][] = [
@@ -42,8 +43,8 @@ const HEADINGS: [ImportField, string][] = [
   ["priority", `(${ITEM} )?(priority|severity|urgency|importance|criticality)( level| rating)?`],
 
   ["dueDate", "due( date| by| on| at)?|date due|duedate|deadline( date)?"],
-  ["dueDate", "(target|planned|required|expected)( completion| finish| fix)?( date)|target"],
-  ["dueDate", "target completion|date required|(to be completed|complete|fix|required|needed) by"],
+  ["dueDate", `${PLANNED} ((completion|finish|fix|close ?out)( date)?|date)|target`],
+  ["dueDate", `date ${NEEDED}|(${NEEDED}|complete|fix|rectify|resolve|need) by( date)?|by when`],
   ["dueDate", "(end|finish) date"],
 
   ["status", `((${ITEM}|current|workflow) )?(status|state)|open closed`],
@@ -68,7 +69,7 @@ interface Meaning {
 /** "Room / area" means what its first known part does, and "Due (dd/mm)" what "Due" does. */
 export function meaningOf(heading: string): Meaning | undefined {
   const plain = heading.slice(0, 200).replace(/\(.*?\)|\[.*?\]/gs, "")
-  for (const part of [plain, ...plain.split(/[/&\n]| (?:or|and|-) /i)]) {
+  for (const part of new Set([heading, plain, ...plain.split(/[/&\n]| (?:or|and|-) /i)])) {
     const words = wordsOf(part)
     const meaning = MEANINGS.find(({ pattern }) => pattern.test(words))
     if (!meaning) continue

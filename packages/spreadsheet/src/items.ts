@@ -1,40 +1,29 @@
 // A table's rows as items, with every row that could not be taken as it stands.
-import {
-  type DateOrder,
-  IMPORT_FIELD_LABELS,
-  MAX_LENGTH,
-  type RowProblem,
-  type SheetItem,
-} from "@fixvouch/domain"
+import type { DateOrder, RowProblem, SheetItem } from "@fixvouch/domain"
 import { readDay } from "./dates"
-import { isExportHeader } from "./export"
-import { meaningOf } from "./headings"
-import { readLocation } from "./locations"
+import { FORMULA_ERROR } from "./formulas"
+import { whyLeftOut } from "./left-out"
 import { readPriority } from "./priorities"
-import type { Row } from "./sheet"
 import { readStatus } from "./statuses"
-import { cellsOf, type Table, textOf } from "./table"
+import { mayBeHeading, type Table, type TableRow, textOf } from "./table"
+import { readTexts } from "./texts"
 import { excerpt, isPlaceholder, textKey } from "./words"
 
-const TEXT_LIMITS = [
-  ["reference", MAX_LENGTH.reference],
-  ["description", MAX_LENGTH.description],
-  ["location", MAX_LENGTH.location],
-  ["contractor", MAX_LENGTH.contractorName],
-  ["notes", MAX_LENGTH.notes],
+const DOUBTS = [
+  ["priority", "is not a known priority, so the item comes in as Medium."],
+  ["dueDate", "is not a date, so the item has no due date."],
+  ["status", "is not a known status, so the item comes in as Open."],
 ] as const
-
-const NOBODY = /^(unassigned|not assigned|tb[acd])$/i
 
 export function readItems(table: Table, order: DateOrder) {
   const items: SheetItem[] = []
   const problems: RowProblem[] = []
-  for (const row of table.rows) {
+  for (const { row, errors } of table.rows.map((one) => withoutErrors(table, one))) {
     const { doubts, ...values } = readValues(table, row, order)
     const item = { row: row.number, ...readTexts(table, row), ...values }
-    const fault = faultOf(table, row, item)
+    const fault = whyLeftOut(table, row, item)
     if (!fault) items.push(item)
-    const message = fault ?? doubts.join(" ")
+    const message = [...errors, ...(fault ? [fault] : doubts)].join(" ")
     if (message) problems.push({ row: row.number, message, leftOut: Boolean(fault) })
   }
   return { items: withOneSpelling(items), problems }
@@ -51,76 +40,31 @@ function withOneSpelling(items: SheetItem[]): SheetItem[] {
   })
 }
 
-function readTexts(table: Table, row: Row) {
-  const titles = cellsOf(table, row, "description")
-  const notes = cellsOf(table, row, "notes")
-  // Where a list has both a title and a description, a row may fill in only the second.
-  if (titles.length === 0 && notes[0] && meaningOf(notes[0].heading)?.field === "description") {
-    titles.push(...notes.splice(0, 1))
+function withoutErrors({ columns, isOurExport }: Table, row: TableRow) {
+  const cells = [...row.cells]
+  const errors: string[] = []
+  for (const { field, index, letter } of columns) {
+    if (!field || isOurExport || !FORMULA_ERROR.test(cells[index] ?? "")) continue
+    errors.push(`Column ${letter} shows the error ${cells[index]}, so it counts as blank.`)
+    cells[index] = ""
   }
-  const contractor = textOf(table, row, "contractor")
-  // In an export of ours, every text is as its author typed it, even "TBC".
-  const exact = isExportHeader(table.header.cells)
-  const nobody = !exact && (isPlaceholder(contractor) || NOBODY.test(contractor))
-  const places = cellsOf(table, row, "location")
-  return {
-    reference: textOf(table, row, "reference") || null,
-    description: titles.map(({ text }) => text).join(": "),
-    location: (exact && places.length === 1 && places[0]?.text) || readLocation(places),
-    contractor: nobody ? null : contractor || null,
-    notes:
-      notes
-        .map(({ heading, text }) => (notes.length > 1 && heading ? `${heading}: ${text}` : text))
-        .join("\n") || null,
-  }
+  return { row: { ...row, cells }, errors }
 }
 
 /** `doubts` names each value that could not be read, and says what the item gets instead. */
-function readValues(table: Table, row: Row, order: DateOrder) {
-  const doubts: string[] = []
-  function read<T>(text: string, value: T | undefined, doubt: string): T | undefined {
-    if (value === undefined && !isPlaceholder(text)) doubts.push(`“${excerpt(text)}” ${doubt}`)
-    return value
+function readValues(table: Table, row: TableRow, order: DateOrder) {
+  const read = {
+    priority: readPriority(table, row),
+    dueDate: readDay(textOf(table, row, "dueDate"), order),
+    status: readStatus(table, row),
   }
-
-  const urgency = textOf(table, row, "priority")
-  const due = textOf(table, row, "dueDate")
-  const [state = { heading: "", text: "" }] = cellsOf(table, row, "status")
-  const priority = read(
-    urgency,
-    // An open Fieldwire task has its priority for a status.
-    readPriority(urgency || (/priority/i.test(state.text) ? state.text : "")),
-    "is not a known priority, so the item comes in as Medium.",
-  )
-  const dueDate = read(due, readDay(due, order), "is not a date, so the item has no due date.")
-  const status = read(
-    state.text,
-    readStatus(state, table),
-    "is not a known status, so the item comes in as Open.",
-  )
-  return {
-    priority: priority ?? "medium",
-    dueDate: dueDate ?? null,
-    status: status ?? "open",
-    doubts,
+  const doubts = DOUBTS.flatMap(([field, doubt]) => {
+    const text = read[field] ? "" : textOf(table, row, field)
+    return isPlaceholder(text) ? [] : `“${excerpt(text)}” ${doubt}`
+  })
+  if (mayBeHeading(table, row)) {
+    doubts.push("It has no number and no other value, so it may be a heading.")
   }
-}
-
-/** Why a row has to be left out. */
-function faultOf({ header }: Table, row: Row, item: SheetItem): string | undefined {
-  if (header.cells.length > 0 && row.cells.findLastIndex(Boolean) >= header.cells.length) {
-    return "It has more cells than the header, so its values may be in the wrong columns."
-  }
-  if (!item.description) return "It has no description."
-  if (
-    /^(grand |sub-?)?totals?( (items|snags|defects))?[:\s\d]*$/i.test(row.cells.find(Boolean) ?? "")
-  ) {
-    return "It is a total, not an item."
-  }
-  for (const [field, max] of TEXT_LIMITS) {
-    if ((item[field]?.length ?? 0) > max) {
-      return `${IMPORT_FIELD_LABELS[field]} can have at most ${max} characters.`
-    }
-  }
-  return undefined
+  const { priority = "medium", dueDate = null, status = "open" } = read
+  return { priority, dueDate, status, doubts }
 }

@@ -1,20 +1,36 @@
 import type { Priority } from "@fixvouch/domain"
+import type { Row } from "./sheet"
+import { type Table, textOf } from "./table"
 import { wordsOf } from "./words"
 
-/** The first that fits wins, so a word counts before the number beside it, as in "1 - Low". */
 const PRIORITY_WORDS: [Priority, RegExp][] = [
-  ["low", /\b(not|non) (urgent|critical|important)\b/],
   ["critical", /\b(critical|urgent|emergency|immediate|blocker|severe|highest|very high|safety)\b/],
   ["high", /\b(high|major|important|serious)\b/],
   ["medium", /\b(medium|med|mid|normal|moderate|standard|routine)\b/],
-  ["low", /\b(low|lowest|minor|cosmetic|trivial)\b/],
+  ["low", /\b(low|lowest|minor|cosmetic|trivial|no[tn]? (urgent|critical|important|safety))\b/],
   ["critical", /^(p|priority) 0$/],
   ["high", /^((p|priority) )?[1ah]$/],
   ["medium", /^((p|priority) )?[2bm]$/],
   ["low", /^((p|priority) )?[3cl]$/],
 ]
 
-export function readPriority(text: string): Priority | undefined {
+/** Undefined for a blank, or for a word that is none of ours. */
+export function readPriority(table: Table, row: Row): Priority | undefined {
+  // An open Fieldwire task has its priority for a status.
+  const status = textOf(table, row, "status")
+  const text = textOf(table, row, "priority") || (/priority/i.test(status) ? status : "")
   const words = wordsOf(text.toLowerCase())
-  return PRIORITY_WORDS.find(([, pattern]) => pattern.test(words))?.[0]
+  if (words === "c" && usesInitials(table)) return "critical"
+
+  // The first word counts, as in "Low, unless it is a safety risk".
+  const [first] = PRIORITY_WORDS.filter(([, pattern]) => pattern.test(words)).sort(
+    ([, a], [, b]) => words.search(a) - words.search(b),
+  )
+  return first?.[0]
+}
+
+/** C is the lowest of A, B and C, but the highest of C, H, M and L. */
+function usesInitials({ columns }: Table): boolean {
+  const { values = [] } = columns.find(({ field }) => field === "priority") ?? {}
+  return values.some((value) => /^[hml]$/i.test(value))
 }

@@ -9,7 +9,7 @@ import {
 import type { Column } from "./columns"
 import { orderOf } from "./dates"
 import { readSheets } from "./file/read-sheets"
-import { CONVINCING_SCORE } from "./header"
+import { headsPunchList, namesDescription, scoreOf } from "./header"
 import { readItems } from "./items"
 import { withRepeatedLocations } from "./locations"
 import { readPriority } from "./priorities"
@@ -41,7 +41,8 @@ export async function readSpreadsheet(
     sheet: list.index,
     ...layoutOf(table),
     dates,
-    repeatableCount: repeated.filter((row, index) => row !== table.rows[index]).length,
+    repeatableCount: repeated.filter((row, index) => row !== table.rows[index] && !row.isHeading)
+      .length,
     questions: questionsAbout(table, choices.sheet === undefined ? likeliest : [], dates),
     ...readItems({ ...table, rows }, dates?.order ?? "day-first"),
   }
@@ -56,8 +57,10 @@ function listIn(table: Table, index: number) {
 
 /** Every sheet that is plainly a punch list, or else the one that comes closest. */
 function likeliestOf(lists: List[]): List[] {
-  const score = ({ table, itemCount }: List) => (itemCount > 0 ? table.header.score : 0)
-  const convincing = lists.filter((list) => score(list) >= CONVINCING_SCORE)
+  const score = ({ table, itemCount }: List) => (itemCount > 0 ? scoreOf(table.header) : 0)
+  const convincing = lists.filter(
+    ({ table, itemCount }) => itemCount > 0 && headsPunchList(table.header),
+  )
   if (convincing.length > 0) return convincing
 
   const best = Math.max(...lists.map(score))
@@ -72,7 +75,8 @@ function questionsAbout(table: Table, rivals: List[], dates: SheetReading["dates
     const message = `The sheets ${names} each hold a list. Choose the one to import now.`
     questions.push({ about: "sheet", message })
   }
-  if (table.rows.length > 0 && !table.columns.some(({ field }) => field === "description")) {
+  const isBlankForm = table.rows.length === 0 && namesDescription(table.header)
+  if (!isBlankForm && !table.columns.some(({ field }) => field === "description")) {
     questions.push({ about: "fields", message: "Choose the column that holds the description." })
   }
   if (dates && !dates.order) {
@@ -102,13 +106,15 @@ function layoutOf(table: Table) {
 }
 
 /** For a priority or a status, each of the file's words with what it is taken for. */
-function examplesOf({ field, heading, values }: Column, table: Table): string[] {
+function examplesOf({ field, index, values }: Column, table: Table): string[] {
   if (field !== "priority" && field !== "status") return values.slice(0, 3).map(excerpt)
-  return values.slice(0, 8).map((text) => {
+  return values.slice(0, 8).flatMap((text) => {
+    const row = table.rows.find(({ cells }) => cells[index] === text)
+    if (!row) return []
     const label =
       field === "priority"
-        ? PRIORITY_LABELS[readPriority(text) ?? "medium"]
-        : STATUS_LABELS[readStatus({ heading, text }, table) ?? "open"]
+        ? PRIORITY_LABELS[readPriority(table, row) ?? "medium"]
+        : STATUS_LABELS[readStatus(table, row) ?? "open"]
     return text.toLowerCase() === label.toLowerCase() ? text : `${excerpt(text)} → ${label}`
   })
 }

@@ -6,9 +6,10 @@ export interface Row {
   cells: string[]
 }
 
-/** A cell that reaches over several rows. */
+/** A cell that reaches over several rows or columns. */
 export interface Merge {
-  column: number
+  firstColumn: number
+  lastColumn: number
   firstRow: number
   lastRow: number
 }

@@ -1,41 +1,67 @@
 import { DATE_ORDERS, type SheetItem } from "@fixvouch/domain"
 import { readDay } from "./dates"
-import type { Cell, Table } from "./table"
-import { isPlaceholder, wordsOf } from "./words"
+import type { Row } from "./sheet"
+import { type Cell, cellsOf, type Table, textUnder } from "./table"
+import { saysNo, wordsOf } from "./words"
 
 type ImportedStatus = SheetItem["status"]
 
 /** `done` is the contractor's word for it, which some lists follow with a check. */
 type Stage = ImportedStatus | "done"
 
-/** The first that fits wins: "Closed, not a defect" is closed, and "Work not accepted" is open. */
-const STAGE_WORDS: [Stage, RegExp][] = [
-  ["accepted", /^closed\b/],
-  ["open", /\b(not|open|reopened|ready|awaiting|waiting|pending|to be|part|partly|partial(ly)?)\b/],
-  ["accepted", /\b(closed|accepted|verified|approved|signed off|passed)\b/],
-  ["done", /\b(completed?|done|fixed|resolved|rectified|corrected|repaired|finished)\b/],
+const CHECKED = "closed( out)?|accepted|verified|approved|signed off|passed"
+const DONE = "completed?|done|fixed|resolved|rectified|corrected|repaired|finished"
+const CLOSING_WORD = new RegExp(`\\b(${CHECKED}|${DONE})\\b`)
+const LEAD = `((${CHECKED}|${DONE}|and|work|item|fully|100|architect|client|owner) )*`
+const WHEN = "( on .+|( \\d+){2,})?"
+
+/**
+ * The first that fits wins. A defect that is closed by mistake is never fixed, so only a label that
+ * says nothing else closes it: "Almost done" and "Approved for repair" don't.
+ */
+const STAGE_WORDS: [Stage | undefined, RegExp][] = [
+  ["open", /\b(re ?)?open(ed)?\b/],
+  ["accepted", /^closed\b(?! (pending|awaiting|subject|if|when|once)\b)/],
+  ["open", /\b(not|ready|awaiting|waiting|pending|to be|part|partly|partial(ly)?)\b/],
+  ["accepted", new RegExp(`^${LEAD}(${CHECKED})( by .+|${WHEN})$`)],
+  ["done", new RegExp(`^${LEAD}(${DONE})${WHEN}$`)],
+  [undefined, CLOSING_WORD],
   ["open", /\b(new|draft|initiated|raised|issued|sent|assigned|scheduled|started|active|to ?do)\b/],
   ["open", /\b(progress|wip|ongoing|outstanding|incomplete|unresolved|overdue|required|hold)\b/],
   ["open", /\b(review|submitted|answered|returned|rejected|failed|disputed?|blocked|deferred)\b/],
   ["open", /^(p|priority) \d$/],
 ]
 
-const TICK = /^(y|yes|true|x|1|[✓✔☑✅]\uFE0F?)$/iu
-const NO_TICK = /^(n|no|false|0|☐)$/i
+const TICK = /^(y|yes|true|x|1|100 ?%?|[✓✔☑✅]\uFE0F?)$/iu
+const PART_DONE = /^(\d\d? ?%|0[.,]\d+)$/
+/** Bluebeam writes "Accepted set by Ana on 3/1/2027", with a line for each status so far. */
+const SET_BY = / set by .*/
 
-/** Undefined for a word that says neither. */
-export function readStatus(cell: Cell, { header }: Table): ImportedStatus | undefined {
-  const stage = stageOf(cell)
-  if (stage !== "done") return stage
+/** From the best status column that the row fills in. Undefined for a word that says neither. */
+export function readStatus(table: Table, row: Row): ImportedStatus | undefined {
+  const [{ heading, text } = { heading: "", text: "" }] = cellsOf(table, row, "status")
   // Fieldwire's tasks are completed by the contractor, and closed only once they are verified.
-  return header.cells.some((heading) => /^verified\b/i.test(heading)) ? "open" : "accepted"
+  const verified = textUnder(table, row, /^verified\b/i)
+  const unverified = verified !== undefined && stageOf({ heading: "", text: verified }) === "open"
+  const whenDone = unverified ? "open" : "accepted"
+
+  const lines = SET_BY.test(text) ? text.split("\n") : [text]
+  const stages = lines.map((line) => stageOf({ heading, text: line }))
+  const statuses = stages.map((stage) => (stage === "done" ? whenDone : stage))
+  return new Set(statuses).size === 1 ? statuses[0] : undefined
 }
 
 function stageOf({ heading, text }: Cell): Stage | undefined {
-  if (isPlaceholder(text) || NO_TICK.test(text)) return "open"
-  // A tick or a date says what its heading says, such as "Done" or "Date closed".
+  if (saysNo(text) || PART_DONE.test(text)) return "open"
+  if (text.includes("?")) return undefined
   const ticked = TICK.test(text) || DATE_ORDERS.some((order) => readDay(text, order))
-  // Bluebeam writes "Accepted set by Ana on 3/1/2027".
-  const words = wordsOf(ticked ? heading : text).replace(/ set by .*/, "")
+  const words = ticked ? labelIn(heading) : wordsOf(text.replace(SET_BY, ""))
   return STAGE_WORDS.find(([, pattern]) => pattern.test(words))?.[0]
+}
+
+/** What a tick or a date says under a heading such as "Done? (Y/N)" or "Date closed". */
+function labelIn(heading: string): string {
+  return wordsOf(heading.replace(/\(.*/s, ""))
+    .replace(/^date | (date|on|at|y n)$/g, "")
+    .replace("sign off", "signed off")
 }

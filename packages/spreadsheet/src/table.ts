@@ -1,30 +1,64 @@
 import { groupBy, type ImportChoices, type ImportField } from "@fixvouch/domain"
 import { type Column, ITEM_NUMBER, mapColumns } from "./columns"
-import { findHeader, type Header, headerAt } from "./header"
+import { isExportHeader } from "./export"
+import { findHeader, haveSameColumns, headerAt, repeatsOf } from "./header"
 import type { Merge, Row, Sheet } from "./sheet"
 
 /** The list within a sheet. */
 export interface Table {
   sheet: Sheet
-  header: Header
-  rows: Row[]
+  header: Row
+  rows: TableRow[]
   columns: Column[]
+  /** Every text in it is as its author typed it, even "TBC". */
+  isOurExport: boolean
+}
+
+export interface TableRow extends Row {
+  /** The number of the header that it stands under, if that one has other columns. */
+  otherHeader?: number
+  /** It only names the part of the list that follows. */
+  isHeading?: boolean
+  /** The text of such a row above it. */
+  section?: string
 }
 
 export function tableOf(sheet: Sheet, { headerRow, fields }: ImportChoices = {}): Table {
   const header = headerRow === undefined ? findHeader(sheet.rows) : headerAt(sheet.rows, headerRow)
-  // A list laid out for print repeats its header on every page.
-  const isHeader = ({ cells }: Row) => cells.every((cell, index) => cell === header.cells[index])
-  const rows = sheet.rows.filter((row) => row.number > header.number && !isHeader(row))
-  const columns = mapColumns(header.cells, rows, fields)
-  const filled = rows.filter((row) => !isOnlyNumbered(row, columns))
-  return { sheet, header, columns, rows: withMergedCells(filled, columns, sheet.merges) }
+  const below = rowsBelow(header, sheet.rows)
+  const columns = mapColumns(header.cells, below, fields)
+  const filled = below.filter((row) => !isOnlyNumbered(row, columns))
+  const rows = withMergedCells(filled, columns, sheet.merges)
+  return { sheet, header, columns, rows, isOurExport: isExportHeader(header.cells) }
 }
 
-/** A merged room or contractor belongs to each of its rows. A merged description is one item. */
-function withMergedCells(rows: Row[], columns: Column[], merges: Merge[]): Row[] {
-  const copies = rows.map((row) => ({ ...row, cells: [...row.cells] }))
-  const byColumn = groupBy(merges, ({ column }) => column)
+/** Without the headers of further pages and tables. */
+function rowsBelow(header: Row, rows: Row[]): TableRow[] {
+  const isHeader = repeatsOf(header)
+  let otherHeader: number | undefined
+  return rows.flatMap((row) => {
+    if (row.number < header.number) return []
+    if (!isHeader(row)) return row.number > header.number ? { ...row, otherHeader } : []
+    otherHeader = haveSameColumns(header, row) ? undefined : row.number
+    return []
+  })
+}
+
+/**
+ * A merged room or contractor belongs to each of its rows. A merged description is one item, and a
+ * text that is merged across other columns is a heading.
+ */
+function withMergedCells(rows: TableRow[], columns: Column[], merges: Merge[]): TableRow[] {
+  const spans = ({ firstColumn, lastColumn }: Merge) =>
+    columns.filter(({ index }) => index >= firstColumn && index <= lastColumn).length > 1
+  const spanning = new Set(merges.filter(spans).map(({ firstRow }) => firstRow))
+  const copies = rows.map((row) => ({
+    ...row,
+    cells: [...row.cells],
+    isHeading: spanning.has(row.number) && onlyColumnOf(row, columns) !== undefined,
+  }))
+
+  const byColumn = groupBy(merges, ({ firstColumn }) => firstColumn)
   for (const { index, field } of columns) {
     const inColumn = byColumn.get(index)
     if (!inColumn || field === "description") continue
@@ -39,10 +73,23 @@ function withMergedCells(rows: Row[], columns: Column[], merges: Merge[]): Row[]
 }
 
 /** Templates number their rows in advance. */
-function isOnlyNumbered({ cells }: Row, columns: Column[]): boolean {
+function isOnlyNumbered(row: Row, columns: Column[]): boolean {
+  const only = onlyColumnOf(row, columns)
+  if (!only) return false
+  return (only.field === "reference" ? ITEM_NUMBER : /^[\d.]+$/).test(row.cells[only.index] ?? "")
+}
+
+/** A description by itself is an ordinary item, unless the list numbers its items. */
+export function mayBeHeading({ columns }: Table, row: TableRow): boolean {
+  const only = onlyColumnOf(row, columns)
+  if (!only) return false
+  const numbered = columns.some(({ field }) => field === "reference")
+  return row.isHeading || numbered || only.field !== "description"
+}
+
+function onlyColumnOf({ cells }: Row, columns: Column[]): Column | undefined {
   const [only, other] = columns.filter(({ index }) => cells[index])
-  if (!only || other) return false
-  return (only.field === "reference" ? ITEM_NUMBER : /^[\d.]+$/).test(cells[only.index] ?? "")
+  return other ? undefined : only
 }
 
 export interface Cell {
@@ -59,4 +106,10 @@ export function cellsOf({ columns }: Table, row: Row, field: ImportField): Cell[
 
 export function textOf(table: Table, row: Row, field: ImportField): string {
   return cellsOf(table, row, field)[0]?.text ?? ""
+}
+
+/** A row's text in a column that is no field. Undefined where the list has no such column. */
+export function textUnder({ header }: Table, row: Row, heading: RegExp): string | undefined {
+  const index = header.cells.findIndex((cell) => heading.test(cell))
+  return index < 0 ? undefined : (row.cells[index] ?? "")
 }

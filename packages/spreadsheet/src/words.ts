@@ -22,6 +22,11 @@ export function isPlaceholder(text: string): boolean {
   return /^([-–—?]*|n\/a|none|null)$/i.test(text)
 }
 
+/** An empty or unticked cell, in a column such as "Verified" or "Deleted". */
+export function saysNo(text: string): boolean {
+  return isPlaceholder(text) || /^(n|no|false|0|☐)$/i.test(text)
+}
+
 /** A cell's text on one line, short enough to quote. */
 export function excerpt(text: string): string {
   return (text.length > 60 ? `${cleanText(text.slice(0, 60))}…` : text).replace(/\s+/g, " ")

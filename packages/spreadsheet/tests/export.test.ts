@@ -54,7 +54,15 @@ describe.each(EXPORT_FORMATS)("an export as %s imports back unchanged", (format)
   test.each([
     ["accents", accented],
     ["formulas", { description: "=A1", location: "-1", contractor: "@Sam", notes: "'=quoted" }],
-    ["words that other files use for nothing", { location: "-", contractor: "TBC" }],
+    [
+      "words that other files use for nothing",
+      { description: "None", location: "-", contractor: "TBC", notes: "#N/A" },
+    ],
+    [
+      "the words of its own header",
+      { description: "Description", location: "Location", contractor: "Contractor" },
+    ],
+    ["a name that repeats itself", { contractor: "Smith, Smith" }],
     ["a location's own spacing", { location: "East>Hall" }],
     ["accepted work", { status: "accepted" }],
   ])("with %s", (_, values) => expectRoundTrip(values))

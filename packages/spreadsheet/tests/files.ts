@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import writeExcelFile from "write-excel-file/node"
 import { readSpreadsheet } from "../src"
 
@@ -20,4 +21,11 @@ export function workbook(sheets) {
   return writeExcelFile(
     Object.entries(sheets).map(([sheet, data]) => ({ sheet, data, dateFormat: "dd/mm/yyyy" })),
   ).toBuffer()
+}
+
+/** The workbook with a replacement in one of its parts, for what the writer cannot make. */
+export function withXml(bytes, part, from, to) {
+  const parts = unzipSync(bytes)
+  const xml = strFromU8(parts[`xl/${part}`]).replace(from, to)
+  return Buffer.from(zipSync({ ...parts, [`xl/${part}`]: strToU8(xml) }))
 }

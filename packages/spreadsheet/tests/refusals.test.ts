@@ -1,7 +1,6 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import { expect, test } from "vitest"
 import { readSpreadsheet } from "../src"
-import { readCsv, workbook } from "./files"
+import { readCsv, withXml, workbook } from "./files"
 
 const TOO_MANY_ROWS = "The file has more than 20,000 rows. Import it in parts."
 const TOO_MUCH = "The file holds too much to read."
@@ -43,10 +42,8 @@ test("a workbook that understates its size is refused", async () => {
 })
 
 test("a workbook with a value in its far corner is refused", async () => {
-  const parts = unzipSync(await smallWorkbook())
   const corner = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>'
-  const sheet = strFromU8(parts["xl/worksheets/sheet1.xml"]).replace("</sheetData>", corner)
-  const bytes = Buffer.from(zipSync({ ...parts, "xl/worksheets/sheet1.xml": strToU8(sheet) }))
+  const bytes = withXml(await smallWorkbook(), "worksheets/sheet1.xml", "</sheetData>", corner)
 
   await expect(readSpreadsheet(bytes)).rejects.toThrow(TOO_MUCH)
 })
@@ -63,6 +60,7 @@ test("a quotation mark that would swallow later rows is refused, by its row", as
 
 test.each([
   ["The file is empty.", ""],
+  ["This is a web page or XML.", "<html><body><table><tr><th>Title</th></tr>"],
   ["This is a PDF.", "%PDF-1.7"],
   ["This is an old .xls workbook", "\xD0\xCF\x11\xE0\xA1\xB1"],
   ["This file can't be read.", "\x89PNG\r\n\x1A\n\0\0\0\rIHDR\0\0\0\x01\0\0\0\x01"],
@@ -71,9 +69,8 @@ test.each([
 })
 
 test("a small workbook that shows one long text in thousands of cells is refused", async () => {
-  const parts = unzipSync(await workbook({ List: Array(3000).fill(["Fix"]) }))
-  const texts = strFromU8(parts["xl/sharedStrings.xml"]).replace("Fix", "x".repeat(30_000))
-  const bytes = Buffer.from(zipSync({ ...parts, "xl/sharedStrings.xml": strToU8(texts) }))
+  const short = await workbook({ List: Array(3000).fill(["Fix"]) })
+  const bytes = withXml(short, "sharedStrings.xml", "Fix", "x".repeat(30_000))
 
   await expect(readSpreadsheet(bytes)).rejects.toThrow(TOO_MUCH)
 })

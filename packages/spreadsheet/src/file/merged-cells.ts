@@ -3,7 +3,7 @@ import { type Merge, columnIndex } from "../sheet"
 
 const SHEET = /<(?:\w+:)?sheet\s[^<]*/g
 const RELATIONSHIP = /<Relationship\s[^<]*/g
-const MERGE = /mergeCell ref="([A-Z]{1,3})(\d+):[A-Z]{1,3}(\d+)"/g
+const MERGE = /mergeCell ref="([A-Z]{1,3})(\d+):([A-Z]{1,3})(\d+)"/g
 
 /** For each sheet of a workbook, in order. */
 export function mergesOf(parts: Record<string, Buffer>): Merge[][] {
@@ -15,11 +15,14 @@ export function mergesOf(parts: Record<string, Buffer>): Merge[][] {
     ]),
   )
   return find("xl/workbook.xml", SHEET).map(([tag]) =>
-    find(paths.get(attribute(tag, "id")) ?? "", MERGE).map(([, letters = "", first, last]) => ({
-      column: columnIndex(letters),
-      firstRow: Number(first),
-      lastRow: Number(last),
-    })),
+    find(paths.get(attribute(tag, "id")) ?? "", MERGE).map(
+      ([, left = "", first, right = "", last]) => ({
+        firstColumn: columnIndex(left),
+        lastColumn: columnIndex(right),
+        firstRow: Number(first),
+        lastRow: Number(last),
+      }),
+    ),
   )
 }
 

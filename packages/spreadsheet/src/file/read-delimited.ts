@@ -2,7 +2,7 @@ import { isUtf8 } from "node:buffer"
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js"
 import Papa from "papaparse"
 import { unescapeFormula } from "../formulas"
-import { findHeader } from "../header"
+import { findHeader, scoreOf } from "../header"
 import {
   MAX_CELLS,
   MAX_SHEET_ROWS,
@@ -28,6 +28,12 @@ export function readDelimited(bytes: Buffer): Row[] {
   if (text.slice(0, 16).includes("\0")) {
     throw new SheetError("invalid", "This file can't be read. Save the list as XLSX or CSV.")
   }
+  if (/^\s*<(\?xml|!doctype|html|table)\b/i.test(text)) {
+    throw new SheetError(
+      "invalid",
+      "This is a web page or XML. Open it in Excel and save it as XLSX.",
+    )
+  }
 
   const { rows, brokenRow } = parse(text, delimiterOf(text), MAX_SHEET_ROWS)
   if (rows.length > MAX_SHEET_ROWS) throw tooManyRows()
@@ -42,8 +48,8 @@ export function readDelimited(bytes: Buffer): Row[] {
 /** The one that gives the best header. Counting them is misled by titles and commas in the text. */
 function delimiterOf(text: string): string {
   return DELIMITERS.map((delimiter) => {
-    const { score, cells } = findHeader(parse(text, delimiter, TOP_ROWS).rows)
-    return { delimiter, score, width: cells.length }
+    const header = findHeader(parse(text, delimiter, TOP_ROWS).rows)
+    return { delimiter, score: scoreOf(header), width: header.cells.length }
   }).reduce((best, other) =>
     (other.score - best.score || other.width - best.width) > 0 ? other : best,
   ).delimiter

@@ -16,7 +16,9 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     const parts = await unpack(bytes)
     checkExtent(Object.values(parts))
     // The reader has no limits of its own, so it gets only what has been checked.
-    const sheets = await readExcelFile(zipSync(parts, { level: 0 }))
+    const read = await readExcelFile(zipSync(parts, { level: 0 }))
+    // A sheet that is a chart has no data.
+    const sheets = read.map(({ sheet, data }) => ({ sheet, data: data ?? [] }))
     checkContent(sheets)
     const merges = mergesOf(parts)
     return sheets.map(({ sheet, data }, position) => ({
@@ -42,9 +44,17 @@ async function unpack(bytes: Buffer): Promise<Record<string, Buffer>> {
 
   const parts: Record<string, Buffer> = {}
   for (const entry of entries) {
-    parts[entry.fileName] = await buffer(await archive.openReadStreamPromise(entry))
+    parts[entry.fileName] = withErrorsAsText(
+      await buffer(await archive.openReadStreamPromise(entry)),
+    )
   }
   return parts
+}
+
+/** The reader would give a cell that shows #N/A or #REF! as blank, and nobody would be told. */
+function withErrorsAsText(xml: Buffer): Buffer {
+  if (!xml.includes(' t="e"')) return xml
+  return Buffer.from(xml.toString().replace(/(<c [^<>]{0,80}) t="e"/g, '$1 t="str"'))
 }
 
 /** A workbook stores a text once, however many cells show it, so its size says too little. */
