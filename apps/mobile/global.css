@@ -3,7 +3,7 @@
 @import "@fixvouch/theme/tokens.css";
 
 /* Named, so that an entry in another folder that imports this file finds the classes too. */
-@source "./{components,navigation,screens}";
+@source "./{components,navigation,screens,services}";
 
 @theme {
   --radius-lg: 10px;

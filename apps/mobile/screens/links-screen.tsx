@@ -1,7 +1,6 @@
 import type { Link } from "@fixvouch/api"
 import { can, isLive } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { useMutation } from "@tanstack/react-query"
 import { Link2, Plus } from "lucide-react-native"
 import { RefreshControl } from "react-native"
 import { LinkRow } from "@/components/links/link-row"
@@ -17,6 +16,7 @@ import {
 } from "@/components/ui"
 import { useLinks } from "@/hooks/use-links"
 import type { OpenProject } from "@/hooks/use-project"
+import { useRefreshControl } from "@/hooks/use-pull-to-refresh"
 import type { ScreenProps } from "@/navigation/routes"
 
 export function LinksScreen({ route: { params } }: ScreenProps<"Links">) {
@@ -34,7 +34,7 @@ interface LinksProps {
 function Links({ project }: LinksProps) {
   const navigation = useNavigation()
   const query = useLinks(project.id)
-  const refresh = useMutation({ mutationFn: () => query.refetch() })
+  const refresh = useRefreshControl(query.refetch)
   const onPress = () => navigation.navigate("SendLink", { projectId: project.id })
   const send = can(project.role, "sendLinks") ? { label: "Send link", onPress } : undefined
 
@@ -43,7 +43,7 @@ function Links({ project }: LinksProps) {
       title="Links"
       subtitle={project.project.name}
       action={send && <IconButton icon={Plus} {...send} />}
-      refreshControl={<RefreshControl refreshing={refresh.isPending} onRefresh={refresh.mutate} />}
+      refreshControl={<RefreshControl {...refresh} />}
     >
       <QueryState query={query}>
         {(links) =>

@@ -111,6 +111,17 @@ test("an item made offline is marked and provisionally numbered until it has syn
   await seeNo("Not synced")
 })
 
+test("pulling the list down keeps the spinner turning from the first moment", async () => {
+  const user = await backend.signIn(server)
+  await user.createProject(backend.newItem(1))
+  await launchApp({ user })
+  await press(/Harbour View/)
+
+  fireEvent(await screen.findByTestId("item-list"), "refresh")
+
+  expect(screen.getByTestId("item-list").props.refreshControl.props.refreshing).toBe(true)
+})
+
 test("pulling the list down without a signal says so", async () => {
   const user = await backend.signIn(server)
   await user.createProject(backend.newItem(1))

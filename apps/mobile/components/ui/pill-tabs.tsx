@@ -28,7 +28,11 @@ export function PillTabs<Value>({ options, value, onChange }: PillTabsProps<Valu
               onChange(option.value)
             }}
           >
-            <View className={cn("grow justify-center rounded-full px-2", selected && "bg-primary")}>
+            <View
+              // A view that Android first draws when it gets a colour comes out square.
+              collapsable={false}
+              className={cn("grow justify-center rounded-full px-2", selected && "bg-primary")}
+            >
               <Text
                 variant="label"
                 maxFontSizeMultiplier={1.4}

@@ -39,6 +39,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         // Left accessible, iOS reads the whole sheet as one element.
         accessible={false}
         enablePanDownToClose
+        // Otherwise the sheet takes every drag, and nothing in it scrolls sideways on Android.
+        activeOffsetY={[-10, 10]}
+        failOffsetX={[-10, 10]}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
         topInset={top + 24}
