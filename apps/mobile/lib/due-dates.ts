@@ -1,5 +1,5 @@
 import { dayOf } from "@fixvouch/domain"
-import { addDays } from "date-fns"
+import { addDays, parseISO } from "date-fns"
 
 const QUICK_CHOICES = [
   { days: 1, label: "Tomorrow" },
@@ -8,6 +8,9 @@ const QUICK_CHOICES = [
   { days: 14, label: "In 2 weeks" },
 ]
 
-export function quickDueDates(now: Date): { value: string; label: string }[] {
-  return QUICK_CHOICES.map(({ days, label }) => ({ value: dayOf(addDays(now, days)), label }))
+export function quickDueDates(today: string): { value: string; label: string }[] {
+  return QUICK_CHOICES.map(({ days, label }) => ({
+    value: dayOf(addDays(parseISO(today), days)),
+    label,
+  }))
 }

@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
-import { fireEvent, screen } from "@testing-library/react-native"
-import { Platform } from "react-native"
+import { act, fireEvent, screen } from "@testing-library/react-native"
+import { AppState, Platform } from "react-native"
 import { editItems } from "@/store/item-actions"
 import { addContractor } from "@/store/project-actions"
 import { fill, press, see, seedItem, seeNo } from "./support"
@@ -8,8 +8,9 @@ import { startInProject } from "./support/site-walk"
 
 const NOVAK = { name: "Novak Tiling", trade: null, contactEmail: null }
 
-async function startEditing() {
+async function startEditing(services) {
   const walk = await startInProject({
+    services,
     seed: async (project) =>
       seedItem(project, { contractorId: await addContractor(project, NOVAK) }),
   })
@@ -79,6 +80,17 @@ test("a picked date is saved as its calendar day, whatever the time of day", asy
   await pickDate(new Date(2027, 2, 31, 23, 50))
   await see("31 Mar 2027")
   expect((await saved()).items).toMatchObject([{ dueDate: "2027-03-31" }])
+})
+
+test("Tomorrow moves on for an editor that was left open overnight", async () => {
+  let now = new Date(2027, 2, 10, 17)
+  await startEditing({ now: () => now })
+  now = new Date(2027, 2, 11, 8)
+  act(() => AppState.addEventListener.mock.lastCall[1]("active"))
+
+  await press("Tomorrow")
+
+  await see("12 Mar 2027")
 })
 
 test("a contractor added in place is assigned to the item", async () => {

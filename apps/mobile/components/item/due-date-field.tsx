@@ -2,7 +2,7 @@ import { formatDay } from "@fixvouch/domain"
 import { CalendarDays } from "lucide-react-native"
 import { useState } from "react"
 import { Chip, ChipRow, Field } from "@/components/ui"
-import { useServices } from "@/hooks/use-device"
+import { useToday } from "@/hooks/use-today"
 import { quickDueDates } from "@/lib/due-dates"
 import { DueDateSheet } from "./due-date-sheet"
 
@@ -12,7 +12,7 @@ interface DueDateFieldProps {
 }
 
 export function DueDateField({ value, onChange }: DueDateFieldProps) {
-  const { now } = useServices()
+  const today = useToday()
   const [picking, setPicking] = useState(false)
   const day = value ? formatDay(value) : "None"
 
@@ -27,7 +27,7 @@ export function DueDateField({ value, onChange }: DueDateFieldProps) {
           opens
           onPress={() => setPicking(true)}
         />
-        {quickDueDates(now()).map((choice) => (
+        {quickDueDates(today).map((choice) => (
           <Chip
             key={choice.label}
             label={choice.label}

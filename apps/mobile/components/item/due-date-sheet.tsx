@@ -1,7 +1,7 @@
-import { dayOf } from "@fixvouch/domain"
 import { format, parseISO } from "date-fns"
 import { ChoiceSheet, Separator } from "@/components/ui"
 import { useServices } from "@/hooks/use-device"
+import { useToday } from "@/hooks/use-today"
 import { quickDueDates } from "@/lib/due-dates"
 
 interface DueDateSheetProps {
@@ -12,8 +12,9 @@ interface DueDateSheetProps {
 }
 
 export function DueDateSheet({ value, onChange, onClose }: DueDateSheetProps) {
-  const { DayPicker, now } = useServices()
-  const quick = quickDueDates(now()).map((choice) => ({
+  const { DayPicker } = useServices()
+  const today = useToday()
+  const quick = quickDueDates(today).map((choice) => ({
     ...choice,
     hint: format(parseISO(choice.value), "EEEE d MMMM"),
   }))
@@ -27,7 +28,7 @@ export function DueDateSheet({ value, onChange, onClose }: DueDateSheetProps) {
       onClose={onClose}
     >
       <DayPicker
-        initialDay={value ?? dayOf(now())}
+        initialDay={value ?? today}
         onPick={(day) => {
           onClose()
           onChange(day)
