@@ -10,7 +10,7 @@ import { previewServices } from "./preview/preview-services"
 /** A phone gets only the fake store. The browser preview also gets what a browser lacks. */
 async function devServices(): Promise<Services> {
   const services = {
-    ...phoneServices(),
+    ...phoneServices(process.env.EXPO_PUBLIC_API_URL),
     ...(Platform.OS === "web" && (await previewServices())),
     billing: fakeBilling,
   }

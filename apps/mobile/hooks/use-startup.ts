@@ -16,7 +16,7 @@ export function useStartup(services: Services): Device | undefined {
         (error: unknown) => setOutcome({ error }),
       )
       .then(SplashScreen.hide)
-    return () => void starting.then((device) => device.stop()).catch(() => {})
+    return () => void starting.then((device) => device.close()).catch(() => {})
   }, [services])
 
   if (outcome.error) throw outcome.error

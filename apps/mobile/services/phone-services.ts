@@ -10,9 +10,9 @@ import type { Services } from "./services"
 
 const TOKEN_KEY = "session-token"
 
-export function phoneServices(): Services {
+export function phoneServices(serverAddress?: string): Services {
   return {
-    http: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
+    http: axios.create({ baseURL: serverAddress }),
     files: phoneFiles,
     removeCached: phoneRemoveCached,
     accountStorage: phoneAccountStorage(),

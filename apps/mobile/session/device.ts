@@ -32,6 +32,9 @@ export class Device {
   ) {}
 
   static async start(services: Services): Promise<Device> {
+    if (!services.http.defaults.baseURL) {
+      throw new Error("This build has no server. Build it with an https EXPO_PUBLIC_API_URL.")
+    }
     const secondCopy = await services.accountStorage.open("guest")
     const storage = withSecondCopy(keyValueStorage(AsyncStorage), secondCopy)
     const device = new Device(services, await startStore(services, null, storage))
@@ -80,6 +83,11 @@ export class Device {
     // Last, so that after a crash the server can say once more that the account is gone.
     await forgetAccount()
     await this.services.sessionToken.clear()
+  }
+
+  /** Android can start the app again in the same process, and an area must never have two stores. */
+  async close(): Promise<void> {
+    await Promise.all([this.stop(), this.guest.close()])
   }
 
   /** Ends sync and closes the account's store. */
