@@ -26,8 +26,8 @@ const PROCESSES = [
     env: {
       EXPO_PUBLIC_API_URL: PUBLIC_URL.origin,
       REACT_NATIVE_PACKAGER_HOSTNAME: PUBLIC_URL.hostname,
-      // Nothing here needs an Expo account or a download.
-      EXPO_OFFLINE: "1",
+      // Only Expo Go on an iPhone needs an Expo account, and with it `EXPO_OFFLINE=0`.
+      EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? "1",
       EXPO_UNSTABLE_HEADLESS: "1",
     },
   },

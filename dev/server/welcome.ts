@@ -10,7 +10,7 @@ ${renderUnicodeCompact(phone)}
 
 FixVouch is running. Ctrl-C ends it.
 
-  App on a phone          ${phone} (scan the code with Expo Go)
+  App on a phone          ${phone} (scan with Expo Go; iPhone: docs/building.md)
   App in a browser        http://localhost:${PORTS.expo}
   Web portal              http://localhost:${PORTS.backend}/portal/
   Backend                 ${PUBLIC_URL.origin}
