@@ -98,6 +98,23 @@ test("an edit made offline before a return does not undo it", async () => {
   expect((await records()).items).toMatchObject([{ status: "returned", notes: "White" }])
 })
 
+test("work that has gone to another contractor is not returned to the first", async () => {
+  const { projectId, item, browser, decide } = await submittedWork()
+  const plumber = newContractor({ name: "Flow Plumbing" })
+  await user.push(projectId, plumber, editOf(item, { contractorId: plumber.id }))
+  await decide(RETURN)
+  expect(await browser.items()).toEqual([])
+})
+
+test("returned work leaves its link if it went to another contractor offline before", async () => {
+  const { projectId, item, browser, decide, records } = await submittedWork()
+  const plumber = newContractor({ name: "Flow Plumbing" })
+  const timing = { at: Date.now() - 60_000, seen: (await records()).project.version }
+  await decide(RETURN)
+  await user.push(projectId, plumber, editOf(item, { contractorId: plumber.id }, timing))
+  expect(await browser.items()).toEqual([])
+})
+
 test("work can still be accepted after its link is revoked", async () => {
   const { decide, projectId, linkId, records } = await submittedWork()
   await user.api.call(endpoints.revokeLink, { projectId, linkId })

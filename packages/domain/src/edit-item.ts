@@ -11,7 +11,9 @@ const CONTENT_FIELDS = itemInput.keyof().options
  */
 export function editItem(item: Item, { closed, ...fields }: ItemValues, overtaken = false): Item {
   let edited: Item = { ...item, ...fields }
-  if (edited.contractorId !== item.contractorId) edited = advance(edited, "withdraw")
+  // Whenever it was made, this edit ends the first contractor's turn.
+  if (edited.contractorId !== item.contractorId)
+    edited = advance(advance(edited, "withdraw"), "edit")
   if (overtaken) return edited
 
   if (CONTENT_FIELDS.some((field) => edited[field] !== item[field])) {

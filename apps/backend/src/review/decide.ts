@@ -2,7 +2,7 @@ import { ApiError, type endpoints } from "@fixvouch/api"
 import { alreadyDecided, FORMER_MEMBER } from "@fixvouch/domain"
 import type { z } from "zod"
 import type { Caller } from "../context"
-import { findItems } from "../projects/item-queries"
+import { findItems, takeOffLiveLinks } from "../projects/item-queries"
 import { writeProject } from "../projects/write-project"
 import { type Decision, findSubmission, saveDecision, type SubmissionState } from "./queries"
 import { saveStep } from "./save-step"
@@ -26,6 +26,10 @@ export function decide(
     await saveDecision(write, submissionId, { decision, reason })
     const record = { ...item.record, returnReason: reason }
     await saveStep(write, { ...item, record }, decision === "accepted" ? "accept" : "return")
+
+    // After "not my trade", a manager may well pick another contractor before she returns it.
+    const reassigned = record.contractorId !== submission.contractorId
+    if (decision === "returned" && reassigned) await takeOffLiveLinks(write, [record.id])
   })
 }
 

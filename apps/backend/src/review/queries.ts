@@ -8,11 +8,14 @@ export interface Decision {
 
 export type SubmissionState = Pick<Submission, "itemId" | "decision" | "decidedBy" | "reason"> & {
   deciderName: string | null
+  /** Who submitted it. */
+  contractorId: string
 }
 
 export async function findSubmission({ sql, project }: ProjectWrite, id: string) {
   const [submission] = await sql.query<SubmissionState>(
-    `select item_id, decision, decided_by, reason, coalesce(display_name, email) as decider_name
+    `select item_id, decision, decided_by, reason, coalesce(display_name, email) as decider_name,
+       (select contractor_id from contractor_links where id = link_id)
      from submissions left join users on users.id = decided_by and deleted_at is null
      where project_id = $1 and submissions.id = $2`,
     [project.id, id],
