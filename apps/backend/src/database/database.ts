@@ -19,19 +19,15 @@ types.setTypeParser(pg.types.builtins.DATE, String)
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text: string) => new Date(text).toISOString())
 
-/** Each end notices within minutes that the other's machine is gone, which frees its locks. */
-const KEEP_ALIVE: pg.PoolConfig = {
-  keepAlive: true,
-  keepAliveInitialDelayMillis: 30_000,
-  options: "-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10",
-}
-
 export function openDatabase(url: string, log: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
     types,
     connectionTimeoutMillis: 20_000,
-    ...KEEP_ALIVE,
+    // Each end notices within minutes that the other's machine is gone, which frees its locks.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
+    options: "-c tcp_keepalives_idle=30 -c tcp_keepalives_interval=10 -c datestyle=ISO",
   })
   // A lost connection ends the process unless something listens, on busy clients too.
   const noteLoss = (error: Error) => log.warn(`Lost a database connection: ${error.message}`)

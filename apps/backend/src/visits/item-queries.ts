@@ -47,7 +47,8 @@ export function findVisitItems(sql: Sql, linkId: string, onlyIds?: string[]) {
        )) as photos,
        to_json(array(
          select json_build_object(
-           'id', id, 'submittedAt', submitted_at, 'note', note, 'reason', reason,
+           'id', id, 'note', note, 'reason', reason,
+           'submittedAt', to_char(submitted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
            'photoKeys', array(
              select remote_key from photos
              where item_id = items.id and project_id = items.project_id
