@@ -1,5 +1,7 @@
+import { EventEmitter, once } from "node:events"
 import { mkdir, rm } from "node:fs/promises"
-import { expect, onTestFinished, test } from "vitest"
+import { expect, onTestFinished, test, vi } from "vitest"
+import { scheduleJobs } from "../src/jobs/schedule"
 import { fileName } from "../src/media/files"
 import { newItem, newPhoto } from "./support/changes"
 import { linkedProject, openLink } from "./support/contractor"
@@ -64,6 +66,28 @@ test("a job whose connections end, as when its process dies, is still due", asyn
 
   await server.runJobs()
   expect((await user.pull(projectId)).records.items).toMatchObject([{ status: "open" }])
+})
+
+test("a link expires on time while another job waits for the mail server", async () => {
+  const user = await userWithDigestDue()
+  const { projectId } = await linkedProject(user, { items: 1, days: 1 })
+  const mailServer = new EventEmitter()
+  const sendMail = vi.fn(() => once(mailServer, "answer"))
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] })
+  const stop = scheduleJobs({ ...server.context, sendMail })
+  onTestFinished(async () => {
+    mailServer.emit("answer")
+    await stop()
+    vi.useRealTimers()
+  })
+  vi.advanceTimersToNextTimer()
+  await vi.waitFor(() => expect(sendMail).toHaveBeenCalled(), 20_000)
+
+  server.moveClock({ days: 2 })
+  await vi.waitFor(async () => {
+    vi.advanceTimersToNextTimer()
+    expect((await user.pull(projectId)).records.items).toMatchObject([{ status: "open" }])
+  }, 20_000)
 })
 
 test("no record can name an upload that a sweep has begun to remove", async () => {

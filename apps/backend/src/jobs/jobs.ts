@@ -7,20 +7,25 @@ import { forgetOldRateLimits } from "../rate-limits"
 import { mailDigests, mailReturns } from "../review/mails"
 import { forgetExpiredSignIns } from "../sign-in/operations"
 
-interface Job {
+export interface Job {
   name: string
   everyMinutes: number
   run(context: Context): Promise<void>
 }
 
-/** Those that are due run in this order. */
-export const JOBS: Job[] = [
-  { name: "expire-links", everyMinutes: 1, run: expireLinks },
-  { name: "mail-digests", everyMinutes: 1, run: mailDigests },
-  { name: "mail-returns", everyMinutes: 1, run: mailReturns },
-  { name: "forget-expired-sign-ins", everyMinutes: 60, run: forgetExpiredSignIns },
-  { name: "forget-old-rate-limits", everyMinutes: 60, run: forgetOldRateLimits },
-  { name: "recheck-subscriptions", everyMinutes: 60, run: recheckSubscriptions },
-  { name: "purge-deleted-accounts", everyMinutes: 60, run: purgeDeletedAccounts },
-  { name: "sweep-media", everyMinutes: 6 * 60, run: sweepMedia },
+/**
+ * The jobs of one lane run in order, and the lanes side by side. So links expire on time, however
+ * slow the mail server, the store or the disk is.
+ */
+export const LANES: Job[][] = [
+  [{ name: "expire-links", everyMinutes: 1, run: expireLinks }],
+  [
+    { name: "mail-digests", everyMinutes: 1, run: mailDigests },
+    { name: "mail-returns", everyMinutes: 1, run: mailReturns },
+    { name: "forget-expired-sign-ins", everyMinutes: 60, run: forgetExpiredSignIns },
+    { name: "forget-old-rate-limits", everyMinutes: 60, run: forgetOldRateLimits },
+    { name: "recheck-subscriptions", everyMinutes: 60, run: recheckSubscriptions },
+    { name: "purge-deleted-accounts", everyMinutes: 60, run: purgeDeletedAccounts },
+    { name: "sweep-media", everyMinutes: 6 * 60, run: sweepMedia },
+  ],
 ]

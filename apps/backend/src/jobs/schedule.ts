@@ -1,6 +1,6 @@
 import { addMinutes } from "date-fns"
 import type { Context } from "../context"
-import { JOBS } from "./jobs"
+import { type Job, LANES } from "./jobs"
 import { claimJob } from "./queries"
 
 const CHECK_EVERY_MS = 30_000
@@ -9,8 +9,8 @@ const CHECK_EVERY_MS = 30_000
  * A job's claim is committed only when the job has ended well. Other processes wait for that, and
  * a job that fails, or whose process dies, is still due at the next check.
  */
-export async function runDueJobs(context: Context): Promise<void> {
-  for (const job of JOBS) {
+export async function runDueJobs(context: Context, jobs: Job[]): Promise<void> {
+  for (const job of jobs) {
     try {
       await context.db.transaction(async (sql) => {
         const now = context.now()
@@ -25,13 +25,17 @@ export async function runDueJobs(context: Context): Promise<void> {
 
 /** Returns a function that stops the schedule and waits for the work under way. */
 export function scheduleJobs(context: Context): () => Promise<void> {
-  let running: Promise<void> | undefined
+  const running = new Map<Job[], Promise<void>>()
   const timer = setInterval(() => {
-    running ??= runDueJobs(context).finally(() => (running = undefined))
+    for (const lane of LANES) {
+      if (running.has(lane)) continue
+      const run = runDueJobs(context, lane).finally(() => running.delete(lane))
+      running.set(lane, run)
+    }
   }, CHECK_EVERY_MS)
 
   return async () => {
     clearInterval(timer)
-    await running
+    await Promise.all(running.values())
   }
 }

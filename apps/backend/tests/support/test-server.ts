@@ -2,6 +2,7 @@ import { type Duration, milliseconds } from "date-fns"
 import { pino } from "pino"
 import { confirmNoReceipt } from "../../src/billing/check-receipt"
 import { grantPro } from "../../src/billing/operations"
+import { LANES } from "../../src/jobs/jobs"
 import { runDueJobs } from "../../src/jobs/schedule"
 import { type Parts, startServer } from "../../src/server"
 import { readSettings } from "../../src/settings"
@@ -29,7 +30,7 @@ export async function startTestServer(parts: Partial<Parts> = {}, dump?: string)
     context,
     logLines,
     moveClock: (duration: Duration) => void (aheadMs += milliseconds(duration)),
-    runJobs: () => runDueJobs(context),
+    runJobs: () => runDueJobs(context, LANES.flat()),
     makePro: (email: string) => grantPro(context, email, new Date("2100-01-01")),
     async stop() {
       await server.stop()
