@@ -13,8 +13,10 @@ const settingsSchema = z.object({
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,
-      error: "must be the address that users reach, such as https://fixvouch.example.com",
+      error:
+        "must be the address that users reach, with no path, such as https://fixvouch.example.com",
     })
+    .regex(/^\w+:\/\/[^/]+\/?$/)
     .transform((url) => new URL(url).origin),
   MEDIA_DIR: z
     .string("must be the folder that holds the photos")

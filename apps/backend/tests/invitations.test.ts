@@ -48,6 +48,13 @@ test("accepting gives the invited role", async () => {
   })
 })
 
+test("accepting can be repeated after a lost reply", async () => {
+  const invitationId = await company.invite(email, "manager")
+  const invited = await signIn(server, email)
+  await answer(invited, invitationId, true)
+  expect((await answer(invited, invitationId, true)).companies).toMatchObject([{ id: company.id }])
+})
+
 test("declining takes it off the company's list", async () => {
   const invitationId = await company.invite(email, "manager")
   await answer(await signIn(server, email), invitationId, false)

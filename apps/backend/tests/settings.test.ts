@@ -16,3 +16,15 @@ test.for(Object.keys(complete))("a missing %s is named", (name) => {
 test("the public address loses its trailing slash", () => {
   expect(readSettings(complete).PUBLIC_URL).toBe("https://fixvouch.example.com")
 })
+
+test.for([
+  ["DATABASE_URL", "db/fixvouch"],
+  ["MAIL_FROM", "FixVouch"],
+  ["PUBLIC_URL", "fixvouch.example.com"],
+  ["PUBLIC_URL", "https://example.com/fixvouch"],
+  ["MEDIA_DIR", ""],
+  ["PORT", "70000"],
+  ["TRUSTED_PROXIES", "yes"],
+])("%s=%j is refused, with what it must be", ([name, value]) => {
+  expect(() => readSettings({ ...complete, [name]: value })).toThrow(`${name} must be`)
+})

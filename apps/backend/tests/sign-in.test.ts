@@ -80,6 +80,13 @@ test("a malformed address is named in the error", async () => {
   })
 })
 
+test("an address that the mail server does not know is no outage", async () => {
+  expect(await problemOf(requestCode("maya@example.invalid"))).toEqual({
+    code: "invalid",
+    message: "E-mail cannot be delivered to that address. Check its spelling.",
+  })
+})
+
 test("the database holds neither a code nor a session token", async () => {
   const { token, email } = await signIn(server)
   const { code } = await requestCode(email)

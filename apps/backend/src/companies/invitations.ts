@@ -41,9 +41,10 @@ export async function answerInvitation(
   if (!accept) return queries.deleteInvitation(db, invitationId, user.email)
 
   await db.transaction(async (sql) => {
-    const companyId = await queries.findInvitingCompany(sql, invitationId, user.email)
-    if (!companyId) throw noLongerOpen()
-    await lockCompany(sql, companyId)
+    const invitation = await queries.findInvitation(sql, invitationId, user)
+    if (!invitation) throw noLongerOpen()
+    if (invitation.accepted) return
+    await lockCompany(sql, invitation.companyId)
     await lockAccount(sql, user.id)
     if (!(await queries.acceptInvitation(sql, invitationId, user.id, now()))) throw noLongerOpen()
   })

@@ -1,5 +1,6 @@
 import type { Membership } from "@fixvouch/api"
 import type { CompanyRole } from "@fixvouch/domain"
+import type { User } from "../context"
 import type { Sql } from "../database/database"
 
 export interface MembershipKey {
@@ -79,12 +80,13 @@ export async function saveInvitation(sql: Sql, { companyId, email, role }: Invit
   return company?.name
 }
 
-export async function findInvitingCompany(sql: Sql, invitationId: string, email: string) {
-  const [invitation] = await sql.query<{ companyId: string }>(
-    "select company_id from memberships where id = $1 and invited_email = $2",
-    [invitationId, email],
+export async function findInvitation(sql: Sql, invitationId: string, user: User) {
+  const [invitation] = await sql.query<{ companyId: string; accepted: boolean }>(
+    `select company_id, status = 'active' as accepted from memberships
+     where id = $1 and (invited_email = $2 or user_id = $3)`,
+    [invitationId, user.email, user.id],
   )
-  return invitation?.companyId
+  return invitation
 }
 
 /** False if the invitation is no longer open. */

@@ -9,12 +9,15 @@ export interface Mail {
   text: string
 }
 
-/** A real SMTP listener that keeps what it gets. */
+/** A real SMTP listener that keeps what it gets, and refuses addresses that end in `.invalid`. */
 export async function startInbox(port = 0) {
   const mails: Mail[] = []
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
+    onRcptTo({ address }, _session, accept) {
+      accept(address.endsWith(".invalid") ? new Error("5.1.2 No such domain") : undefined)
+    },
     onData(stream, { envelope }, accept) {
       simpleParser(stream).then(({ subject = "", text = "" }) => {
         mails.push({ to: envelope.rcptTo.map(({ address }) => address), subject, text })
