@@ -21,7 +21,7 @@ export function useDecide(
     onSuccess(_, made) {
       if (made.decision === "accepted") haptics.success()
       else haptics.warning()
-      notify.success(`#${item.number} ${made.decision}`)
+      notify.success(`Item ${item.number} ${made.decision}`)
       onDecided({ ...submission, ...made })
     },
     // After a refusal too: it brings the colleague's decision, or her changed role.

@@ -14,9 +14,9 @@ export function useSignOut() {
   return async () => {
     const unsent = session?.store.summaries().filter(holdsUnsentWork).length
     const sure = await confirm({
-      title: unsent ? "Sign out with unsent work?" : "Sign out?",
+      title: unsent ? "Sign out with unsynced work?" : "Sign out?",
       message: unsent
-        ? `Work in ${countOf(unsent, "project")} has not been sent yet. It stays on this phone, and is sent the next time you sign in here.`
+        ? `Work in ${countOf(unsent, "project")} has not synced yet. It stays on this phone, and syncs the next time you sign in here.`
         : "Your account's projects come back when you sign in again. Guest projects stay.",
       confirmLabel: "Sign out",
     })

@@ -22,7 +22,7 @@ export function useStrandedWork(project: ProjectRef) {
     async mutationFn() {
       const confirmed = await confirm({
         title: "Discard this work?",
-        message: "Your unsent text and photos leave the phone, and cannot be brought back.",
+        message: "Your unsynced text and photos leave the phone, and cannot be brought back.",
         confirmLabel: "Discard for good",
         destructive: true,
       })

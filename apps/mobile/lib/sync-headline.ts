@@ -14,15 +14,15 @@ export function syncHeadline(state: SyncState | null, summaries: ProjectSummary[
   }
 
   const { problem, lastSyncedAt } = state
-  const whileOffline = summaries.some(awaitsSync) ? SAFE : "Nothing is waiting to be sent."
+  const whileOffline = summaries.some(awaitsSync) ? SAFE : "Nothing is waiting to sync."
   const lastSynced = lastSyncedAt ? `Last synced ${formatInstant(lastSyncedAt)}` : ""
   const headlines = {
     signedOut: { icon: CloudAlert, title: "You have been signed out", message: SAFE },
     offline: { icon: CloudOff, title: "You're offline", message: whileOffline },
     failed: { icon: CloudAlert, title: "Sync failed", message: `${problem?.message} ${SAFE}` },
-    stuck: { icon: CloudAlert, title: "Some work is not sent", message: SAFE },
+    stuck: { icon: CloudAlert, title: "Some work is not synced", message: SAFE },
     sending: { icon: CloudUpload, title: "Syncing", message: "You can carry on working." },
-    done: { icon: CloudCheck, title: "Everything is sent", message: lastSynced },
+    done: { icon: CloudCheck, title: "Everything is synced", message: lastSynced },
   }
   return headlines[syncStanding(state, summaries)]
 }

@@ -69,7 +69,7 @@ function LinkList({ project, links }: LinksProps & { links: Link[] }) {
   return (
     <>
       {live.length > 0 && (
-        <ListSection title="Live">
+        <ListSection>
           {live.map((link) =>
             can(project.role, "sendLinks") ? (
               <LiveLink key={link.id} project={project.project} link={link} />

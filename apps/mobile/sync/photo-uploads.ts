@@ -94,7 +94,9 @@ export class PhotoUploads {
     this.failures.set(photoId, { count: count + 1, retryAt: this.store.now().getTime() + wait })
 
     const { problem } =
-      error instanceof ApiError ? error : new ApiError("internal", "The photo could not be sent.")
+      error instanceof ApiError
+        ? error
+        : new ApiError("internal", "The photo could not be uploaded.")
     const upload = this.signal.aborted ? undefined : ({ state: "failed", problem } as const)
     await this.change(projectId, photoId, (photo) => ({ ...photo, upload }))
   }

@@ -12,7 +12,7 @@ export async function sendItemRecords(sync: Sync, project: ProjectRef, itemIds: 
   const held = unsent.find(({ id }) => itemIds.has(id))
   const item = held && items.find(({ id }) => id === held.id)
   if (!item) return
-  throw new Error(`Item #${item.number} has changes that could not be sent. Open Sync to see why.`)
+  throw new Error(`Item #${item.number} has changes that could not sync. Open Sync to see why.`)
 }
 
 /** A photo that cannot go stays marked, for the sender to decide about. */

@@ -64,7 +64,7 @@ test("signing out names unsent work, and the next sign-in sends it", async () =>
   await seedProject(phone.store(), { name: "Mill Lane" })
 
   await press("Sign out")
-  await see(/Work in 1 project has not been sent yet/)
+  await see(/Work in 1 project has not synced yet/)
   await press("Sign out")
   await press("Sign in")
   phone.goOnline()

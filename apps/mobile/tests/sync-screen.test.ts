@@ -23,7 +23,7 @@ import {
 } from "./support/link-steps"
 import { takePhoto } from "./support/site-walk"
 
-const ALL_SENT = "Everything is sent"
+const ALL_SENT = "Everything is synced"
 
 /** A phone that has a project with one item, and has then lost its signal. */
 async function offlinePhone({ role, items = [backend.newItem(1)], services } = {}) {

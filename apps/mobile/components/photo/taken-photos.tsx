@@ -16,7 +16,7 @@ interface TakenPhotosProps {
 export function TakenPhotos({ intake, small }: TakenPhotosProps) {
   const navigation = useNavigation()
   const { projectId, kind } = intake.target
-  const size = small ? "size-16" : "size-24"
+  const size = small ? "size-16 rounded-xl border-2 border-white" : "size-24"
   return (
     <>
       {intake.photos.map((photo, index) => (

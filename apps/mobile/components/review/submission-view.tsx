@@ -67,7 +67,7 @@ export function SubmissionView({ project, review: { item, submission } }: Submis
           </Remark>
         ))}
         {isLong && <Remark icon={NotebookText} title="Description" text={description} />}
-        {notes ? <Remark icon={NotebookText} title="Notes" text={notes} /> : null}
+        {notes ? <Remark icon={NotebookText} title="Notes on the item" text={notes} /> : null}
         {isEditedSince(submission, item) && (
           <Banner
             title="The item has been edited since"

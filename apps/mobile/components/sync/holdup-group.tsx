@@ -10,13 +10,17 @@ import type { Cause, Holdup } from "@/lib/holdups"
 
 /** Where there is no title, the server's own sentence is the title. */
 const EXPLANATIONS: Record<Cause, { tone: Tone; title?: string; advice: string }> = {
-  limit: { tone: "warning", advice: "This work goes up once there is room." },
+  limit: { tone: "warning", advice: "This work syncs once there is room." },
   deleted: { tone: "warning", advice: "Restore it to keep your changes." },
-  role: { tone: "warning", advice: "This work goes up if an admin changes your role." },
-  invalid: { tone: "danger", advice: "Put it right, and it is sent again." },
+  role: { tone: "warning", advice: "This work syncs if an admin changes your role." },
+  invalid: { tone: "danger", advice: "Put it right, and it syncs." },
   fileGone: { tone: "danger", advice: "Take the photo again, or discard it." },
   failed: { tone: "danger", title: "Upload failed", advice: "It is tried again by itself." },
-  waiting: { tone: "neutral", title: "Waiting to be sent", advice: "It goes up by itself." },
+  waiting: {
+    tone: "neutral",
+    title: "Waiting to sync",
+    advice: "There is nothing that you need to do.",
+  },
 }
 
 interface HoldupGroupProps {

@@ -28,7 +28,7 @@ export function ProjectSync({ summary }: ProjectSyncProps) {
           message={
             project.ownerType === "guest"
               ? `${kept} Check the project for a missing item or photo.`
-              : `${kept} What had been sent comes back from the server.`
+              : `${kept} What had synced comes back from the server.`
           }
           className="mx-4 mb-2"
         />

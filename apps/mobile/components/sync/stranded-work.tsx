@@ -20,7 +20,7 @@ export function StrandedWork({ project }: StrandedWorkProps) {
       <Banner
         tone="warning"
         title={removed ? "You no longer have access to this project." : "This project was deleted."}
-        message="Your own unsent work is still on this phone."
+        message="Your own unsynced work is still on this phone."
         className="mx-4"
       />
       <FirstFew>

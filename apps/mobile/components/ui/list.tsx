@@ -52,9 +52,7 @@ export function ListRow({
       </View>
       {value ? (
         <View className="max-w-[55%]">
-          <Text numberOfLines={2} className="text-right text-muted-foreground">
-            {value}
-          </Text>
+          <Text className="text-right text-muted-foreground">{value}</Text>
         </View>
       ) : null}
       {trailing === undefined ? chevron : trailing}
