@@ -2,6 +2,7 @@ import { endpoints } from "@fixvouch/api"
 import { groupBy } from "@fixvouch/domain"
 import { openLink, sendLink } from "../../apps/backend/tests/support/contractor"
 import type { TestUser } from "../../apps/backend/tests/support/users"
+import type { DemoClock } from "./demo-clock"
 import { FAULTS } from "./handover"
 import { readPhoto } from "./photos"
 import type { RecordedItem } from "./record-walk"
@@ -10,7 +11,7 @@ import type { RecordedItem } from "./record-walk"
 export async function runHandover(
   { sender, reviewer }: { sender: TestUser; reviewer: TestUser },
   items: RecordedItem[],
-  passDays: (days: number) => void,
+  clock: DemoClock,
 ): Promise<void> {
   const toSend = items.filter((item) => item.status !== "open")
   const links = []
@@ -20,8 +21,8 @@ export async function runHandover(
   }
 
   const submitted = []
-  for (const { his, shared } of links) {
-    passDays(1.9)
+  for (const [index, { his, shared }] of links.entries()) {
+    clock.moveOn({ days: 1, toHour: 10.1 + 1.3 * index })
     const browser = await openLink(shared)
     for (const item of his.filter(({ status }) => status !== "sent")) {
       const photoKeys = item.withoutPhoto
@@ -32,7 +33,7 @@ export async function runHandover(
     }
   }
 
-  passDays(0.6)
+  clock.moveOn({ days: 1, toHour: 16.4 })
   for (const { projectId, submissionId, status, returnedFor: reason = "" } of submitted) {
     if (status !== "accepted" && status !== "returned") continue
     const decision = { projectId, submissionId, decision: status, reason }
