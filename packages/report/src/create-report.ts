@@ -6,14 +6,13 @@ import type { ReportContent, ReportInput } from "./input"
 import { Flow } from "./layout/flow"
 import { createTypesetter, type Typesetter } from "./layout/text"
 import { MARGIN, PAPERS, TYPE } from "./layout/theme"
-import { REPORT_TITLE } from "./names"
 import { createPacer } from "./pacer"
 import { Font } from "./pdf/font"
 import { embedJpeg } from "./pdf/image"
 import { cover } from "./sections/cover"
 import { addDetails } from "./sections/details"
 import { footer, runningHead } from "./sections/margins"
-import type { Setting } from "./sections/parts"
+import { REPORT_TITLE, type Setting } from "./sections/parts"
 import { addSchedule } from "./sections/schedule"
 import { signOff } from "./sections/sign-off"
 import { addSummary } from "./sections/summary"
@@ -78,9 +77,11 @@ async function createDocument({ records, author, now }: ReportContent): Promise<
 }
 
 function createSetting(content: ReportContent, typesetter: Typesetter): Setting {
+  const { width, largePhotoHeight } = PAPERS[content.options.paper]
   return {
     ...typesetter,
-    width: PAPERS[content.options.paper].width - 2 * MARGIN.side,
+    width: width - 2 * MARGIN.side,
+    largePhotoHeight,
     accent: accentOf(content.branding?.color ?? null),
     today: dayOf(content.now),
     contractorNames: new Map(content.records.contractors.map(({ id, name }) => [id, name])),

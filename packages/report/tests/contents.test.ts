@@ -48,7 +48,7 @@ describe("the first page", () => {
 })
 
 describe("the schedule", () => {
-  const HEADER = "No. Description Location Contractor Priority Due Status"
+  const HEADER = "No. Description Location Contractor Priority Due date Status"
 
   test("has a row for each item that is not deleted", async () => {
     const { pages } = await report({ items })

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest"
-import { contractor, item, jpeg, numbered, photo, report, submission } from "./fixtures"
+import { at, contractor, item, jpeg, numbered, photo, report, submission } from "./fixtures"
 import { layoutFaults } from "./read-pdf"
 
 const prose = (length) => "The plaster has blown along the wall. ".repeat(300).slice(0, length)
@@ -60,4 +60,15 @@ test("an item of ordinary length is never split", async () => {
   const { pages } = await report({ items: numbered(6, item), photos })
   const numbers = pages.slice(2).map(({ text }) => text.match(/#\d/g).join(" "))
   expect(numbers).toEqual(["#1 #2", "#3 #4", "#5 #6"])
+})
+
+test.each(["a4", "letter"])("two finished items share a page of %s", async (paper) => {
+  const decided = { decision: "accepted", decidedBy: "maria", decidedAt: at("2027-02-11T09:00") }
+  const records = {
+    items: numbered(5, (number) => item(number, { notes: "Match the grout", status: "accepted" })),
+    photos: numbered(5, (number) => photo(`p${number}`, number)),
+    submissions: numbered(5, (number) => submission(`s${number}`, number, decided)),
+  }
+  const { pages } = await report(records, { options: { paper } })
+  expect(pages[3].text.match(/#\d/g)).toHaveLength(2)
 })

@@ -1,4 +1,5 @@
-import { brandOf, reportFileName, type ReportOptions, reportPictures } from "@fixvouch/report"
+import { dayOf, punchListFileName } from "@fixvouch/domain"
+import { brandOf, type ReportOptions, reportPictures } from "@fixvouch/report"
 import { createReport } from "@fixvouch/report/pdf"
 import type { OpenProject } from "@/hooks/use-project"
 import type { Services } from "@/services/services"
@@ -57,7 +58,7 @@ export async function makeReport(job: ReportJob): Promise<FinishedReport | null>
     onProgress,
     signal,
   })
-  return { fileName: reportFileName(project.project, now), bytes }
+  return { fileName: punchListFileName(project.project, dayOf(now), "pdf"), bytes }
 }
 
 async function countMissingAfterFetching(job: ReportJob): Promise<number> {

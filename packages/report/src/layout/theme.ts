@@ -1,9 +1,10 @@
 // The report's look: the app's light colours, and a type scale for paper. Sizes are in points.
 import type { Tone } from "@fixvouch/domain"
 
+/** A large photo is as tall as lets two finished items share a page. */
 export const PAPERS = {
-  a4: { width: 595.28, height: 841.89 },
-  letter: { width: 612, height: 792 },
+  a4: { width: 595.28, height: 841.89, largePhotoHeight: 197 },
+  letter: { width: 612, height: 792, largePhotoHeight: 176 },
 }
 
 export const MARGIN = { side: 40, top: 28, bottom: 52 }

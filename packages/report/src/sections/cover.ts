@@ -3,9 +3,8 @@ import type { ReportContent } from "../input"
 import { type Block, onGround, sideBySide, space, stack } from "../layout/blocks"
 import { oneLine } from "../layout/text"
 import { MARGIN, TYPE } from "../layout/theme"
-import { REPORT_TITLE } from "../names"
 import { fitInside, type Image } from "../pdf/image"
-import type { Setting } from "./parts"
+import { REPORT_TITLE, type Setting } from "./parts"
 
 const LOGO_FRAME = { width: 170, height: 44 }
 const GUTTER = 16
@@ -75,8 +74,9 @@ function particulars(setting: Setting, content: ReportContent, itemCount: number
 function included({ contractorNames }: Setting, { options }: ReportContent, count: number): string {
   const statuses = STATUSES.filter((status) => options.statuses.includes(status))
   const statusNames = statuses.map((status) => STATUS_LABELS[status]).join(", ")
+  const photos = options.photoSize === "none" ? "without photos" : "with photos"
   return [
-    `${countOf(count, "item")}, ${options.photoSize === "none" ? "without" : "with"} photos`,
+    count === 0 ? "No items" : `${countOf(count, "item")}, ${photos}`,
     statuses.length === STATUSES.length ? "All statuses" : `Status: ${statusNames}`,
     options.contractorId && `Contractor: ${contractorNames.get(options.contractorId)}`,
     options.place && `Location: ${options.place}`,

@@ -68,7 +68,7 @@ function facts(setting: Setting, item: Item): Block[] {
     column("Location", location, 4),
     column("Contractor", contractor, 2),
     column("Priority", priority, 0.9),
-    column("Due", due, 1.1),
+    column("Due date", due, 1.1),
   ])
 }
 

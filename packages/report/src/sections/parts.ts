@@ -19,11 +19,13 @@ import { COLORS, type TextStyle, TONES, TYPE } from "../layout/theme"
 export interface Setting extends Typesetter {
   /** Between the margins. */
   width: number
+  largePhotoHeight: number
   accent: { ground: string; text: string }
   today: string
   contractorNames: Map<string | null, string>
 }
 
+export const REPORT_TITLE = "Punch list report"
 export const STATUS_WIDTH = 70
 const PADDING = 6
 const COUNT_WIDTH = 70

@@ -5,10 +5,8 @@ import type { Size } from "../pdf/page"
 import type { Setting } from "./parts"
 
 export const PHOTO_GUTTER = 8
-const GRIDS = {
-  small: { columns: 4, maxHeight: 120 },
-  large: { columns: 2, maxHeight: 197 },
-}
+const COLUMNS = { small: 4, large: 2 }
+const SMALL_PHOTO_HEIGHT = 120
 
 interface Figure {
   /** Null for a photo that could not be had. */
@@ -17,7 +15,7 @@ interface Figure {
 }
 
 export interface ItemFigures {
-  size: keyof typeof GRIDS
+  size: keyof typeof COLUMNS
   before: Figure[]
   completion: Figure[]
 }
@@ -27,8 +25,10 @@ export interface ItemFigures {
  * takes the whole width.
  */
 export function photoRows(setting: Setting, photos: ItemFigures): Block[] {
-  const { columns, maxHeight } = GRIDS[photos.size]
+  const columns = COLUMNS[photos.size]
   const pitch = (setting.width + PHOTO_GUTTER) / columns
+  const height = photos.size === "large" ? setting.largePhotoHeight : SMALL_PHOTO_HEIGHT
+  const frame = { width: pitch - PHOTO_GUTTER, height }
   const before = [...photos.before]
   const completion = [...photos.completion]
 
@@ -36,14 +36,16 @@ export function photoRows(setting: Setting, photos: ItemFigures): Block[] {
   while (before.length + completion.length > 0) {
     const share = before.length > 0 && completion.length > 0 ? columns / 2 : columns
     const sides = [before.splice(0, share), completion.splice(0, share)]
-    const frame = frameFor(sides.flat(), pitch - PHOTO_GUTTER, maxHeight)
     const row = sideBySide(
       sides
         .filter((figures) => figures.length > 0)
         .map((figures) => ({
           width: share * pitch,
           blocks: sideBySide(
-            figures.map((figure) => ({ width: pitch, blocks: [framed(setting, figure, frame)] })),
+            figures.map((figure) => ({
+              width: pitch,
+              blocks: [captioned(setting, figure, frame)],
+            })),
           ),
         })),
     )
@@ -52,32 +54,20 @@ export function photoRows(setting: Setting, photos: ItemFigures): Block[] {
   return rows
 }
 
-/** The frames of a row are as tall as its tallest photo. */
-function frameFor(figures: Figure[], width: number, maxHeight: number): Size {
-  const heights = figures.map(({ image }) =>
-    image ? fitInside(image, width, maxHeight).height : 0,
-  )
-  return { width, height: Math.max(maxHeight / 2, ...heights) }
+function captioned(setting: Setting, { image, caption }: Figure, frame: Size): Block {
+  return stack([
+    image ? picture(image, frame) : gap(setting, frame),
+    space(2),
+    ...setting.lines(caption, TYPE.label, frame.width),
+  ])
 }
 
-function framed({ lines }: Setting, { image, caption }: Figure, frame: Size): Block {
-  const picture: Block = {
-    height: frame.height,
-    draw(page, x, y) {
-      if (image) {
-        const { width, height } = fitInside(image, frame.width, frame.height)
-        const corner = { x: x + (frame.width - width) / 2, y: y + (frame.height - height) / 2 }
-        page.image(image, { ...corner, width, height })
-      } else {
-        const style = { ...TYPE.quiet, align: "centre" } as const
-        const notice = stack(lines("Photo not available", style, frame.width))
-        notice.draw(page, x, y + (frame.height - notice.height) / 2)
-      }
-    },
-  }
-  return stack([
-    onGround(picture, frame.width, COLORS.panel),
-    space(2),
-    ...lines(caption, TYPE.label, frame.width),
-  ])
+function picture(image: Image, frame: Size): Block {
+  const size = fitInside(image, frame.width, frame.height)
+  return { height: size.height, draw: (page, x, y) => page.image(image, { x, y, ...size }) }
+}
+
+function gap({ lines }: Setting, { width, height }: Size): Block {
+  const notice = lines("Photo not available", { ...TYPE.quiet, align: "centre" }, width)
+  return onGround(stack([space(height / 4), ...notice, space(height / 4)]), width, COLORS.panel)
 }

@@ -62,7 +62,7 @@ function headerRow({ lines, width }: Setting, widths: Widths): Block {
     cell("Location", widths.location),
     cell("Contractor", widths.contractor),
     cell("Priority", widths.priority),
-    cell("Due", widths.due),
+    cell("Due date", widths.due),
     cell("Status", widths.status, { ...TYPE.label, align: "right" }),
   ])
   return stack([...labels, space(4), rule(width, COLORS.ink, 0.75)])
