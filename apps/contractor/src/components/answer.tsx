@@ -44,7 +44,7 @@ export function Answer({ linkId, item }: AnswerProps) {
   }
   return (
     <div class="buttons">
-      <button class="button" onClick={() => changeDraft(item.id, () => ({}))}>
+      <button class="button primary" onClick={() => changeDraft(item.id, () => ({}))}>
         I've fixed this
       </button>
       <button class="button ghost" onClick={() => setDeclining(true)}>
@@ -78,7 +78,12 @@ function WorkForm({ item, onSubmit, onDecline }: WorkFormProps) {
     <>
       {draft && <Refusals draft={draft} />}
       {photos.some(({ key }) => !key) && <NotSentYet />}
-      <PhotoButtons itemId={item.id} disabled={preparing} onPick={add} />
+      <PhotoButtons
+        itemId={item.id}
+        isNextStep={!hasPhotos && !asking}
+        disabled={preparing}
+        onPick={add}
+      />
       {!hasPhotos && <p class="muted">Camera won't open? Open this link in your browser.</p>}
       <label class="field">
         Note (optional)
@@ -96,7 +101,7 @@ function WorkForm({ item, onSubmit, onDecline }: WorkFormProps) {
       ) : (
         <div class="buttons">
           <button
-            class="button primary"
+            class={hasPhotos ? "button primary" : "button"}
             disabled={preparing}
             onClick={hasPhotos ? onSubmit : () => setAsking(true)}
           >

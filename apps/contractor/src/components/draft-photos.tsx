@@ -66,12 +66,13 @@ function DraftPhoto({ id, photoKey, ...others }: DraftPhotoProps) {
 
 interface PhotoButtonsProps {
   itemId: string
+  isNextStep: boolean
   disabled: boolean
   onPick: (files: File[]) => void
 }
 
 /** Two inputs: `capture` hides the library, and without it some phones offer no camera. */
-export function PhotoButtons({ itemId, disabled, onPick }: PhotoButtonsProps) {
+export function PhotoButtons({ itemId, isNextStep, disabled, onPick }: PhotoButtonsProps) {
   const input = {
     class: "unseen",
     accept: "image/*",
@@ -85,7 +86,7 @@ export function PhotoButtons({ itemId, disabled, onPick }: PhotoButtonsProps) {
   }
   return (
     <div class="buttons">
-      <label class="button">
+      <label class={isNextStep ? "button primary" : "button"}>
         <Camera />
         Take photo
         <input type="file" capture="environment" {...input} />

@@ -60,8 +60,8 @@ section h2 {
 /* The browser lays out only the places that are near the screen. */
 .place {
   content-visibility: auto;
-  contain-intrinsic-size: 0 calc(var(--rows) * 260px);
-  contain-intrinsic-height: auto calc(var(--rows) * 260px);
+  contain-intrinsic-size: 0 calc(var(--rows) * 290px);
+  contain-intrinsic-height: auto calc(var(--rows) * 290px);
 
   h3 {
     padding: 8px 16px;

@@ -4,6 +4,13 @@
   gap: 8px;
 }
 
+/* The fault itself is shown larger than the photos that answer it. */
+@media screen {
+  .to-do > .photos {
+    grid-template-columns: repeat(auto-fill, minmax(128px, 1fr));
+  }
+}
+
 .tile {
   position: relative;
   display: block;
@@ -15,7 +22,7 @@
   &::before {
     content: "";
     display: block;
-    padding-top: 80%;
+    padding-top: 75%;
   }
   img {
     object-fit: cover;
