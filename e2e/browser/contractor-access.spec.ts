@@ -2,15 +2,8 @@ import { gzipSync } from "node:zlib"
 import { endpoints } from "@fixvouch/api"
 import { expect } from "@playwright/test"
 import { editOf, newPhoto } from "../../apps/backend/tests/support/changes"
-import {
-  enterPin,
-  photoFile,
-  press,
-  sentLink,
-  startAnswer,
-  test,
-  uploadedPhotos,
-} from "./support/contractor"
+import { enterPin, press, sentLink, startAnswer, test, uploadedPhotos } from "./support/contractor"
+import { photoFile } from "./support/photo-file"
 import { axeViolations } from "./support/test"
 
 async function lock(page) {

@@ -2,15 +2,8 @@ import { writeFile } from "node:fs/promises"
 import { expect } from "@playwright/test"
 import { openLink } from "../../apps/backend/tests/support/contractor"
 import { picture } from "../../apps/backend/tests/support/images"
-import {
-  photoFile,
-  press,
-  section,
-  sentLink,
-  startAnswer,
-  test,
-  uploadedPhotos,
-} from "./support/contractor"
+import { press, section, sentLink, startAnswer, test, uploadedPhotos } from "./support/contractor"
+import { photoFile } from "./support/photo-file"
 
 const submitted = (page) => section(page, "Awaiting review").getByText("Cracked tile").waitFor()
 

@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test"
 import { editOf, newPhoto } from "../../apps/backend/tests/support/changes"
 import { openLink } from "../../apps/backend/tests/support/contractor"
-import { photoFile, press, sentLink, test, uploadedPhotos } from "./support/contractor"
+import { press, sentLink, test, uploadedPhotos } from "./support/contractor"
+import { photoFile } from "./support/photo-file"
 import { axeViolations } from "./support/test"
 
 async function addMarkedPhoto({ manager, projectId }, itemId) {

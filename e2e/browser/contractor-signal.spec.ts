@@ -3,15 +3,8 @@ import { connect, createServer } from "node:net"
 import { pipeline } from "node:stream"
 import { expect } from "@playwright/test"
 import { jpeg } from "../../apps/backend/tests/support/images"
-import {
-  photoFile,
-  press,
-  section,
-  sentLink,
-  startAnswer,
-  test,
-  uploadedPhotos,
-} from "./support/contractor"
+import { press, section, sentLink, startAnswer, test, uploadedPhotos } from "./support/contractor"
+import { photoFile } from "./support/photo-file"
 import { axeViolations } from "./support/test"
 
 /** A line to the server that cuts each upload after its first 4 KB, until it is mended. */

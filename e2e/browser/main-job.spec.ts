@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test"
 import { newEmail } from "../../apps/backend/tests/support/users"
 import { chromiumOptions } from "./support/chromium"
-import { photoFile, press, section } from "./support/contractor"
+import { press, section } from "./support/contractor"
+import { photoFile } from "./support/photo-file"
 import { control, field, signInByCode, test } from "./support/preview"
 
 test.use({

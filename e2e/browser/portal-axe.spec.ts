@@ -25,6 +25,7 @@ for (const [colorScheme, width] of [
       [nav("Contractors"), button(page, "New contractor")],
       [nav("Report"), button(page, "Download PDF")],
       [nav("Register"), button(page, "Cracked tile")],
+      [button(page.getByRole("search"), "Status"), page.getByRole("menu")],
       [button(page, "New item"), button(page, "Add item")],
       [button(page, "Cancel"), button(page, "Cracked tile")],
       [button(page, "Cracked tile"), page.getByText("History")],

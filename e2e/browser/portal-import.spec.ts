@@ -31,8 +31,8 @@ test("an imported list appears in the register", async ({ page, manager }) => {
 
 for (const colorScheme of ["light", "dark"] as const) {
   test(`no step of an import has an axe violation in ${colorScheme}`, async ({ page, manager }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: "reduce" })
-    await page.goto(projectUrl(await manager.createProject(), "import"))
+    await page.emulateMedia({ colorScheme })
+    await page.goto(projectUrl(await manager.createProject(), "register/import"))
     await expect(button(page, "Choose a file")).toBeVisible()
     expect(await axeViolations(page)).toEqual([])
 
@@ -48,7 +48,7 @@ for (const colorScheme of ["light", "dark"] as const) {
 
 test.describe("in an empty project", () => {
   test.beforeEach(async ({ page, manager }) => {
-    await page.goto(projectUrl(await manager.createProject(), "import"))
+    await page.goto(projectUrl(await manager.createProject(), "register/import"))
   })
 
   test("a dropped file is previewed", async ({ page }) => {
@@ -118,7 +118,7 @@ test.describe("in an empty project", () => {
 })
 
 test("a list past the free plan names the limit", async ({ page, manager }) => {
-  await page.goto(projectUrl(await manager.createProject(...newItems(49)), "import"))
+  await page.goto(projectUrl(await manager.createProject(...newItems(49)), "register/import"))
   await chooseFile(page, LIST)
 
   await expect(page.getByText("Free plan: 50 items per project")).toBeVisible()
@@ -128,7 +128,7 @@ test("a list past the free plan names the limit", async ({ page, manager }) => {
 test("a viewer is not offered an import", async ({ page, manager, server }) => {
   const company = await createCompany(server, await signIn(server))
   await company.add("viewer", manager)
-  await page.goto(projectUrl(await company.createProject(), "import"))
+  await page.goto(projectUrl(await company.createProject(), "register/import"))
 
   await expect(page.getByText("Viewers can't import")).toBeVisible()
 })

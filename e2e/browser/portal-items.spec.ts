@@ -1,8 +1,8 @@
 import { expect, type Page } from "@playwright/test"
 import { editOf, newItem, newPhoto } from "../../apps/backend/tests/support/changes"
 import { linkedProject, openLink } from "../../apps/backend/tests/support/contractor"
-import { jpeg } from "../../apps/backend/tests/support/images"
 import type { TestUser } from "../../apps/backend/tests/support/users"
+import { photoFile } from "./support/photo-file"
 import { button, descriptions, projectUrl, returnToTab, test } from "./support/portal"
 
 async function openItem(page: Page, manager: TestUser) {
@@ -12,10 +12,6 @@ async function openItem(page: Page, manager: TestUser) {
   const panel = page.getByRole("region", { name: "Item #1" })
   await panel.waitFor()
   return { item, projectId, panel, records: async () => (await manager.pull(projectId)).records }
-}
-
-async function photoFile(name = "tile.jpg") {
-  return { name, mimeType: "image/jpeg", buffer: await jpeg() }
 }
 
 async function startNewItem(page: Page, projectId: string) {
@@ -146,8 +142,7 @@ test("a file that is no photo is named, and the others are kept", async ({ page,
 
 test("a fifth photo on the free plan names the limit", async ({ page, manager }) => {
   const { panel } = await openItem(page, manager)
-  const files = await Promise.all([1, 2, 3, 4, 5].map((number) => photoFile(`${number}.jpg`)))
-  await page.getByLabel("Add photos").setInputFiles(files)
+  await page.getByLabel("Add photos").setInputFiles(Array(5).fill(await photoFile()))
   await expect(page.getByText("Free plan: 4 photos per item")).toContainText("FixVouch app")
   await expect(panel.getByAltText("Before photo")).toHaveCount(4)
 })

@@ -108,9 +108,34 @@ test("a changed PIN replaces the old one", async ({ page, manager }) => {
   const project = await linkedProject(manager, { pin: "1234" })
   await chooseForLink(page, project.projectId, "Change PIN")
   await page.getByLabel("New PIN").fill("987654")
-  await button(page, "Save PIN").click()
+  await button(page, "Set PIN").click()
   await page.getByText("PIN changed").waitFor()
   expect(await contractorBrowser(project).open("987654")).toMatchObject({ linkId: project.linkId })
+})
+
+test("Enter in an empty PIN field leaves the PIN in place", async ({ page, manager }) => {
+  const project = await linkedProject(manager, { pin: "1234" })
+  await chooseForLink(page, project.projectId, "Change PIN")
+  await page.getByLabel("New PIN").press("Enter")
+  await expect(page.getByText("The PIN has 4 to 6 digits.")).toBeVisible()
+  await expect(contractorBrowser(project).open()).rejects.toThrow("PIN")
+})
+
+test("a link whose PIN is removed opens without one", async ({ page, manager }) => {
+  const project = await linkedProject(manager, { pin: "1234" })
+  await chooseForLink(page, project.projectId, "Remove PIN")
+  await button(page, "Remove PIN").click()
+  await page.getByText("PIN removed").waitFor()
+  expect(await contractorBrowser(project).open()).toMatchObject({ linkId: project.linkId })
+})
+
+test("a dialog opened from a menu hands the focus back to its button", async ({
+  page,
+  manager,
+}) => {
+  await chooseForLink(page, (await linkedProject(manager)).projectId, "Extend")
+  await button(page, "Cancel").click()
+  await expect(button(page, "Actions for the link to Novak Tiling")).toBeFocused()
 })
 
 test("Acceptance 9: a link revoked in the portal ends, and its items are open again", async ({

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test"
-import { newContractor, newItem, newItems } from "../../apps/backend/tests/support/changes"
+import { editOf, newContractor, newItem, newItems } from "../../apps/backend/tests/support/changes"
 import { button, descriptions, menuItem, projectUrl, test } from "./support/portal"
 
 const threeItems = () => [
@@ -18,6 +18,43 @@ test("search, filter and order survive a reload", async ({ page, manager }) => {
   await expect(page).toHaveURL(/\?q=tile&priority=high&sort=description$/)
   await page.reload()
   await expect(descriptions(page)).toHaveText(["Broken tile", "Cracked tile"])
+})
+
+test("the location filter unfolds place by place", async ({ page, manager }) => {
+  const projectId = await manager.createProject(
+    newItem(1, { location: "Level 1, Hall" }),
+    newItem(2, { location: "Level 2, Kitchen", description: "Loose hinge" }),
+  )
+  await page.goto(projectUrl(projectId, "register"))
+  await button(page.getByRole("search"), "Location").click()
+  await menuItem(page, "Level 2").click()
+  await expect(page.getByRole("menuitem")).toHaveText([
+    "All locations",
+    "Level 1",
+    "Level 2",
+    "Kitchen",
+  ])
+  await expect(descriptions(page)).toHaveText(["Loose hinge"])
+})
+
+test("the items of a removed contractor can still be found", async ({ page, manager }) => {
+  const tiler = newContractor()
+  const his = newItem(2, { description: "Loose tile", contractorId: tiler.id })
+  const projectId = await manager.createProject(tiler, newItem(1), his)
+  await manager.push(projectId, editOf(tiler, { deletedAt: new Date().toISOString() }))
+  await page.goto(projectUrl(projectId, "register"))
+  await button(page.getByRole("search"), "Contractor").click()
+  await page.getByRole("menuitemcheckbox", { name: "Novak Tiling" }).click()
+  await expect(descriptions(page)).toHaveText(["Loose tile"])
+})
+
+test("Escape closes a menu and leaves the item open", async ({ page, manager }) => {
+  const item = newItem(1)
+  await page.goto(projectUrl(await manager.createProject(item), `register?item=${item.id}`))
+  await button(page, "Export").click()
+  await page.getByRole("menu").press("Escape")
+  await expect(button(page, "Export")).toBeFocused()
+  await expect(page.getByRole("region", { name: "Item #1" })).toBeVisible()
 })
 
 test("a range of items is assigned at once", async ({ page, manager }) => {

@@ -80,7 +80,8 @@ test("Review ends by offering Share again for a contractor without an address", 
   await button(page, "Return work").click()
   await button(page, "Accept").click()
   await button(page, "Share again").click()
-  await expect(page.getByRole("dialog", { name: "Link for Novak Tiling" })).toBeVisible()
+  const mail = await page.getByRole("link", { name: "Write an e-mail" }).getAttribute("href")
+  expect(decodeURIComponent(mail ?? "")).toContain("1 item returned to you")
 })
 
 test("whoever decides second is told who decided what", async ({ page, manager, server }) => {
@@ -103,4 +104,13 @@ test("a decision without a connection says so", async ({ page, manager, context 
   await context.setOffline(true)
   await button(page, "Accept").click()
   await expect(page.getByLabel("Notices")).toHaveText("You're offline – try again when connected")
+})
+
+test("the offline notice goes once a decision gets through", async ({ page, manager }) => {
+  await openReview(page, manager)
+  await page.route("**/decision", (route) => route.abort(), { times: 1 })
+  await page.keyboard.press("a")
+  await page.getByLabel("Notices").getByText("You're offline").waitFor()
+  await button(page, "Accept").click()
+  await expect(page.getByLabel("Notices")).toHaveText("Accepted item #1")
 })

@@ -15,7 +15,7 @@ import { ReviewPage } from "./pages/review-page"
 const PROJECT_PAGES = [
   { index: true, Component: OverviewPage },
   { path: "register", Component: RegisterPage },
-  { path: "import", Component: ImportPage },
+  { path: "register/import", Component: ImportPage },
   { path: "review", Component: ReviewPage },
   { path: "links", Component: LinksPage },
   { path: "contractors", Component: ContractorsPage },

@@ -1,7 +1,6 @@
 import { endpoints } from "@fixvouch/api"
 import type { Page } from "@playwright/test"
 import { linkedProject } from "../../../apps/backend/tests/support/contractor"
-import { jpeg } from "../../../apps/backend/tests/support/images"
 import type { TestServer } from "../../../apps/backend/tests/support/test-server"
 import { signIn } from "../../../apps/backend/tests/support/users"
 import { test as base } from "./test"
@@ -52,10 +51,6 @@ export async function startAnswer(page: Page, server: TestServer) {
   await page.goto(sent.url)
   await press(page, "I've fixed this")
   return sent
-}
-
-export async function photoFile(buffer?: Buffer, name = "fixed.jpg") {
-  return { name, mimeType: "image/jpeg", buffer: buffer ?? (await jpeg()) }
 }
 
 /** The form's photos that have reached the server. */

@@ -1,5 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright"
-import { test as base, type Page } from "@playwright/test"
+import { expect, test as base, type Page } from "@playwright/test"
 import { startTestServer, type TestServer } from "../../../apps/backend/tests/support/test-server"
 
 /** Each worker has a real server of its own, which serves the built pages. */
@@ -18,6 +18,8 @@ export const test = base.extend<object, { server: TestServer }>({
 
 /** What axe finds wrong with the page, a line for each element. */
 export async function axeViolations(page: Page): Promise<string[]> {
+  // A button that is still fading in has not reached its contrast.
+  await expect.poll(() => page.evaluate("document.getAnimations().length")).toBe(0)
   const { violations } = await new AxeBuilder({ page }).analyze()
   return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))
 }

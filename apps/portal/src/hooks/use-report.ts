@@ -1,5 +1,5 @@
-import { countOf } from "@fixvouch/domain"
-import { brandOf, reportFileName, type ReportOptions, reportPictures } from "@fixvouch/report"
+import { countOf, dayOf, punchListFileName } from "@fixvouch/domain"
+import { brandOf, type ReportOptions, reportPictures } from "@fixvouch/report"
 import { useEffect, useRef, useState } from "react"
 import { useConfirm } from "@/components/ui"
 import { fetchBranding, fetchFonts, fetchPictures } from "@/data/report"
@@ -42,10 +42,13 @@ export function useReport() {
       branding,
       fonts,
       loadPicture: async (photo) => pictures.get(photo.id) ?? null,
-      onProgress: showStep("Laying out pages"),
+      onProgress: showStep("Making the report"),
       signal,
     })
-    download(new Blob([pdf], { type: "application/pdf" }), reportFileName(project, now))
+    download(
+      new Blob([pdf], { type: "application/pdf" }),
+      punchListFileName(project, dayOf(now), "pdf"),
+    )
     notify("The report is in your downloads")
   }
 

@@ -28,22 +28,10 @@ export function ContractorsPage() {
         </EmptyState>
       ) : (
         <PageBody>
-          <Table label="Contractors">
-            <thead>
-              <tr>
-                <th>Name</th>
-                <th>Progress</th>
-                <th>Overdue</th>
-                <th>
-                  <span className="sr-only">Actions</span>
-                </th>
-              </tr>
-            </thead>
-            <tbody>
-              {contractors.map((contractor) => (
-                <ContractorRow key={contractor.id} contractor={contractor} />
-              ))}
-            </tbody>
+          <Table label="Contractors" headings={["Name", "Progress", "Overdue"]} hasActions>
+            {contractors.map((contractor) => (
+              <ContractorRow key={contractor.id} contractor={contractor} />
+            ))}
           </Table>
         </PageBody>
       )}

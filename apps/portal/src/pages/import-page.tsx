@@ -8,12 +8,12 @@ import { openFile } from "@/data/spreadsheets"
 import { useProject } from "@/hooks/use-project"
 
 export function ImportPage() {
-  const { project, role } = useProject()
+  const { role } = useProject()
   const { data: file, mutate: choose, reset } = useMutation({ mutationFn: openFile, gcTime: 0 })
 
   if (!can(role, "edit")) {
     return (
-      <Page title="Import" subtitle={project.name}>
+      <Page title="Import">
         <EmptyState
           icon={Lock}
           title="Viewers can't import"
@@ -25,7 +25,7 @@ export function ImportPage() {
     )
   }
   return (
-    <Page title="Import" subtitle={file?.name ?? project.name}>
+    <Page title="Import" subtitle={file?.name}>
       {file ? <FileImport file={file} onRestart={reset} /> : <FileChooser onChoose={choose} />}
     </Page>
   )

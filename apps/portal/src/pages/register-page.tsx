@@ -30,7 +30,7 @@ export function RegisterPage() {
 
   const waysToAdd = editable && (
     <>
-      <LinkButton icon={Upload} to="../import">
+      <LinkButton icon={Upload} to="import">
         Import
       </LinkButton>
       <Button variant="primary" icon={Plus} onClick={() => setAdding(true)}>

@@ -8,7 +8,7 @@ export function ReportPage() {
   const [options, changeOptions] = useReportOptions()
   return (
     <Page title="Report">
-      <PageBody className="grid max-w-5xl grid-cols-1 *:flex *:flex-col *:gap-4 @4xl:grid-cols-[1fr_21rem]">
+      <PageBody className="grid grid-cols-1 *:flex *:flex-col *:gap-4 @4xl:grid-cols-[1fr_21rem]">
         <div>
           <ContentsCard options={options} onChange={changeOptions} />
           <LayoutCard options={options} onChange={changeOptions} />

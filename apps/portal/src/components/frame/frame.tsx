@@ -23,12 +23,12 @@ export function Frame() {
       <div className="flex h-dvh max-sm:flex-col">
         <Sidebar />
         <main className="flex min-h-0 min-w-0 flex-1 flex-col">
+          <Outlet />
           {session.isError && (
             <Banner tone="warning" className="rounded-none px-4 lg:px-6">
               {messageOf(session.error)}
             </Banner>
           )}
-          <Outlet />
         </main>
       </div>
     </SessionContext>

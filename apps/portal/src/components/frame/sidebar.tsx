@@ -56,7 +56,7 @@ function ProjectLinks({ listing: { project, counts } }: { listing: ProjectListin
   const base = `/projects/${project.id}`
   return (
     <>
-      <SidebarLink to={base} icon={ChartBarBig} label="Overview" />
+      <SidebarLink end to={base} icon={ChartBarBig} label="Overview" />
       <SidebarLink to={`${base}/register`} icon={ListChecks} label="Register" />
       <SidebarLink
         to={`${base}/review`}
@@ -75,13 +75,15 @@ interface SidebarLinkProps {
   to: string
   icon: LucideIcon
   label: string
+  /** It is current only at its own address, and not at those below it. */
+  end?: boolean
   waiting?: number
 }
 
-function SidebarLink({ to, icon: Icon, label, waiting = 0 }: SidebarLinkProps) {
+function SidebarLink({ to, icon: Icon, label, end, waiting = 0 }: SidebarLinkProps) {
   return (
     <NavLink
-      end
+      end={end}
       to={to}
       title={label}
       className="relative flex h-11 min-w-11 shrink-0 items-center gap-3 rounded-lg px-3 font-medium text-muted-foreground -outline-offset-2 hover:text-foreground aria-[current=page]:bg-foreground/7 aria-[current=page]:text-foreground max-lg:justify-center lg:h-9"

@@ -23,11 +23,7 @@ export function FileImport({ file, onRestart }: FileImportProps) {
   if (preview.isError) {
     return (
       <div role="alert" className="m-auto">
-        <EmptyState
-          icon={FileX}
-          title="This file could not be read"
-          message={messageOf(preview.error)}
-        >
+        <EmptyState icon={FileX} title="Nothing was imported" message={messageOf(preview.error)}>
           {!hasCode(preview.error, "invalid", "too_large") && (
             <Button variant="primary" onClick={() => preview.refetch()}>
               Try again

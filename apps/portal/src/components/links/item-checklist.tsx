@@ -7,8 +7,13 @@ import { useToday } from "@/hooks/use-today"
 import { useVirtualRows } from "@/hooks/use-virtual-rows"
 import { contractorNameOf, toggled } from "@/lib/choices"
 
-/** A form's `itemIds`. The items that were ticked for the user stand first. */
-export function ItemChecklist({ firstIds }: { firstIds: string[] }) {
+interface ItemChecklistProps {
+  firstIds: string[]
+  contractorId: string | undefined
+}
+
+/** A form's `itemIds`. The items that were ticked for the user stand first, then the contractor's. */
+export function ItemChecklist({ firstIds, contractorId }: ItemChecklistProps) {
   const { items } = useProject().records
   const { field, fieldState } = useController<{ itemIds: string[] }, "itemIds">({ name: "itemIds" })
   const [search, setSearch] = useState("")
@@ -16,10 +21,10 @@ export function ItemChecklist({ firstIds }: { firstIds: string[] }) {
 
   const sorted = useMemo(() => {
     const first = new Set(firstIds)
-    return items.toSorted(
-      (a, b) => Number(first.has(b.id)) - Number(first.has(a.id)) || a.number - b.number,
-    )
-  }, [items, firstIds])
+    const rank = (item: Item) =>
+      first.has(item.id) ? 2 : Number(item.contractorId === contractorId)
+    return items.toSorted((a, b) => rank(b) - rank(a) || a.number - b.number)
+  }, [items, firstIds, contractorId])
   // A ticked item that can no longer be sent stays in the list, so that it can be unticked.
   const unsendable = sorted.filter((item) => ticked.has(item.id) && !allows(item, "send"))
   const found = filterItems(sorted, { search }, useToday()).filter((item) => allows(item, "send"))

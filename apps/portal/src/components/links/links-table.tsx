@@ -13,27 +13,15 @@ import { Badge, ProgressBar, Table } from "@/components/ui"
 import { useProject } from "@/hooks/use-project"
 import { LinkMenu } from "./link-menu"
 
+const HEADINGS = ["Contractor", "Items", "State", "Expiry", "Last opened"]
+
 export function LinksTable({ links }: { links: Link[] }) {
   const liveFirst = links.toSorted((a, b) => Number(isLive(b.state)) - Number(isLive(a.state)))
   return (
-    <Table label="Links">
-      <thead>
-        <tr>
-          <th>Contractor</th>
-          <th>Items</th>
-          <th>State</th>
-          <th>Expiry</th>
-          <th>Last opened</th>
-          <th>
-            <span className="sr-only">Actions</span>
-          </th>
-        </tr>
-      </thead>
-      <tbody>
-        {liveFirst.map((link) => (
-          <LinkRow key={link.id} link={link} />
-        ))}
-      </tbody>
+    <Table label="Links" headings={HEADINGS} hasActions>
+      {liveFirst.map((link) => (
+        <LinkRow key={link.id} link={link} />
+      ))}
     </Table>
   )
 }

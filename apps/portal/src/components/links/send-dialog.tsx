@@ -2,7 +2,7 @@ import { endpoints } from "@fixvouch/api"
 import { countOf, DEFAULT_LINK_DAYS, type Item, itemsAwaiting, LINK_DAYS } from "@fixvouch/domain"
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useState } from "react"
-import { Controller, useForm } from "react-hook-form"
+import { Controller, useForm, useWatch } from "react-hook-form"
 import { v4 as uuid, v5 as uuidFrom } from "uuid"
 import { z } from "zod"
 import { ContractorField } from "@/components/contractors/contractor-field"
@@ -62,6 +62,7 @@ function SendForm({
     resolver: zodResolver(sendForm),
     defaultValues: { contractorId, itemIds: firstIds, days: DEFAULT_LINK_DAYS, pin: null },
   })
+  const chosenId = useWatch({ control: form.control, name: "contractorId" })
 
   function tickItemsOf(id: string | null) {
     if (form.getFieldState("itemIds").isDirty) return
@@ -93,7 +94,7 @@ function SendForm({
       onClose={onClose}
     >
       <ContractorField emptyLabel="Choose a contractor" onChoose={tickItemsOf} />
-      <ItemChecklist firstIds={firstIds} />
+      <ItemChecklist firstIds={firstIds} contractorId={chosenId} />
       <div className="grid gap-4 sm:grid-cols-[3fr_2fr]">
         <Controller
           control={form.control}

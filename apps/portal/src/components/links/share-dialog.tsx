@@ -17,7 +17,14 @@ import { useProject } from "@/hooks/use-project"
 
 const COPY_FAILED = "The browser did not allow copying. Select the address and copy it."
 
-export function ShareDialog({ shared, onClose }: { shared: SharedLink; onClose: () => void }) {
+interface ShareDialogProps {
+  shared: SharedLink
+  /** How many of its items a review has just sent back. */
+  returned?: number
+  onClose: () => void
+}
+
+export function ShareDialog({ shared, returned, onClose }: ShareDialogProps) {
   const { link, url } = shared
   const { project, records } = useProject()
   const copy = useMutation({
@@ -26,7 +33,7 @@ export function ShareDialog({ shared, onClose }: { shared: SharedLink; onClose: 
   })
   const email = records.contractors.find(({ id }) => id === link.contractorId)?.contactEmail
   const subject = encodeURIComponent(`Punch list: ${project.name}`)
-  const body = encodeURIComponent(shareText(project.name, shared))
+  const body = encodeURIComponent(shareText(project.name, shared, returned))
 
   return (
     <Dialog title={`Link for ${link.contractorName}`} onClose={onClose}>
@@ -43,7 +50,12 @@ export function ShareDialog({ shared, onClose }: { shared: SharedLink; onClose: 
         <Field label="Address" error={copy.isError ? COPY_FAILED : undefined}>
           {(control) => (
             <div className="flex gap-2">
-              <Input {...control} readOnly value={url} onFocus={({ target }) => target.select()} />
+              <Input
+                {...control}
+                readOnly
+                value={url}
+                onFocus={({ target }) => target.setSelectionRange(0, url.length, "backward")}
+              />
               <Button
                 variant="primary"
                 icon={copy.isSuccess ? Check : Copy}

@@ -26,9 +26,14 @@ export function Gallery({ label, pictures, firstId }: GalleryProps) {
           remoteKey={original ? shown.remoteKey : shownKey(shown)}
           alt={`${label} ${pictures.indexOf(shown) + 1} of ${pictures.length}`}
         />
+        {shown.markup && (
+          <Button className="absolute right-2 bottom-2" onClick={() => setOriginal(!original)}>
+            {original ? "Show markup" : "Show original"}
+          </Button>
+        )}
       </div>
-      <div className="flex h-14 shrink-0 items-center gap-2">
-        <div className="flex flex-1 gap-2 overflow-x-auto p-1">
+      {pictures.length > 1 && (
+        <div className="flex shrink-0 gap-2 overflow-x-auto p-1">
           {pictures.map((picture, index) => (
             <button
               key={picture.id}
@@ -45,12 +50,7 @@ export function Gallery({ label, pictures, firstId }: GalleryProps) {
             </button>
           ))}
         </div>
-        {shown.markup && (
-          <Button onClick={() => setOriginal(!original)}>
-            {original ? "Show markup" : "Show original"}
-          </Button>
-        )}
-      </div>
+      )}
     </div>
   )
 }

@@ -23,7 +23,7 @@ export function BulkBar({ items, onClear }: { items: Item[]; onClear: () => void
       role="group"
       aria-label="Selected items"
       hidden={items.length === 0}
-      className="absolute inset-x-1 bottom-5 z-20 mx-auto flex w-fit flex-wrap items-center justify-center rounded-xl border bg-card p-1.5 shadow-xl"
+      className="absolute inset-x-1 bottom-5 z-20 mx-auto flex w-fit flex-wrap items-center justify-center rounded-xl border border-input bg-card p-1.5 shadow-[0_4px_24px] shadow-black/25"
     >
       <IconButton icon={X} label="Clear selection" onClick={onClear} />
       <p className="mr-1.5 flex items-center gap-2 border-r pr-3 font-semibold tabular-nums">

@@ -1,10 +1,4 @@
-import {
-  type ItemFilter,
-  NO_CONTRACTOR,
-  placesOf,
-  PRIORITY_CHOICES,
-  STATUS_CHOICES,
-} from "@fixvouch/domain"
+import { type ItemFilter, NO_CONTRACTOR, PRIORITY_CHOICES, STATUS_CHOICES } from "@fixvouch/domain"
 import { REPORT_CHOICES } from "@fixvouch/report"
 import { useRef } from "react"
 import { Button, Chip, MenuItem, SearchField } from "@/components/ui"
@@ -13,6 +7,7 @@ import { useShortcut } from "@/hooks/use-shortcut"
 import { contractorChoices } from "@/lib/choices"
 import { isFiltered, type RegisterView } from "@/lib/register-view"
 import { ChipMenu, MultiChip } from "./filter-chips"
+import { PlaceChoices } from "./place-choices"
 
 interface FilterBarProps {
   view: RegisterView
@@ -37,7 +32,7 @@ export function FilterBar({ view: { filter, grouping }, onChangeView }: FilterBa
         label="Search items"
         value={filter.search ?? ""}
         onChange={(text) => change({ search: text })}
-        className="w-full @4xl:w-56"
+        className="@max-4xl:order-first @max-4xl:grow @max-4xl:basis-[calc(100%-12.5rem)] @4xl:w-56"
       />
       <MultiChip
         label="Status"
@@ -78,8 +73,8 @@ export function FilterBar({ view: { filter, grouping }, onChangeView }: FilterBa
           Clear
         </Button>
       )}
-      <div className="ml-auto">
-        <ChipMenu label="Group" summary={grouping === "none" ? undefined : `by ${grouping}`}>
+      <div className="ml-auto @max-4xl:order-first">
+        <ChipMenu label="Group by" summary={grouping === "none" ? undefined : grouping}>
           {REPORT_CHOICES.grouping.map(({ value, label }) => (
             <MenuItem
               key={value}
@@ -92,26 +87,5 @@ export function FilterBar({ view: { filter, grouping }, onChangeView }: FilterBa
         </ChipMenu>
       </div>
     </div>
-  )
-}
-
-interface PlaceChoicesProps {
-  chosen: string | undefined
-  onChoose: (place: string | undefined) => void
-}
-
-function PlaceChoices({ chosen, onChoose }: PlaceChoicesProps) {
-  const places = placesOf(useProject().records.items.map(({ location }) => location))
-  return (
-    <>
-      <MenuItem chosen={!chosen} onSelect={() => onChoose(undefined)}>
-        All locations
-      </MenuItem>
-      {places.map(({ path, name, depth }) => (
-        <MenuItem key={path} chosen={path === chosen} onSelect={() => onChoose(path)}>
-          <span style={{ paddingLeft: `${depth}rem` }}>{name}</span>
-        </MenuItem>
-      ))}
-    </>
   )
 }

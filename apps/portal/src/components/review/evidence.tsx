@@ -23,7 +23,7 @@ export function Evidence({ review: { item, submission } }: { review: PendingRevi
   return (
     <div className="flex flex-1 flex-col gap-4 overflow-y-auto p-4 wrap-anywhere lg:px-6 lg:py-5">
       <div>
-        <h2 className="text-base font-semibold">
+        <h2 className="max-h-21 overflow-y-auto text-base font-semibold">
           <Link
             to={registerPath(item.projectId, { itemId: item.id })}
             title="Open in the register"
@@ -79,13 +79,13 @@ function Side({ title, pictures, empty, noteTitle, note }: SideProps) {
       {pictures.length > 0 ? (
         <Gallery label={`${title} photo`} pictures={pictures} />
       ) : (
-        <p className="flex min-h-32 flex-col items-center justify-center gap-2 rounded-lg border border-dashed text-muted-foreground sm:mb-15">
+        <p className="flex min-h-32 flex-col items-center justify-center gap-2 rounded-lg border border-dashed text-muted-foreground">
           <ImageOff className="size-6" />
           {empty}
         </p>
       )}
       {note && (
-        <div className="self-start rounded-lg border px-3 py-2">
+        <div className="rounded-lg border px-3 py-2">
           <h4 className="text-xs text-muted-foreground">{noteTitle}</h4>
           <p className="mt-0.5 whitespace-pre-line">{note}</p>
         </div>

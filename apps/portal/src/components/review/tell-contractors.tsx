@@ -45,7 +45,13 @@ export function TellContractors({ linkIds }: { linkIds: string[] }) {
           </Banner>
         ),
       )}
-      {share.data && <ShareDialog shared={share.data} onClose={share.reset} />}
+      {share.data && (
+        <ShareDialog
+          shared={share.data}
+          returned={linkIds.filter((id) => id === share.data.link.id).length}
+          onClose={share.reset}
+        />
+      )}
       {sendingTo && <SendDialog contractorId={sendingTo} onClose={() => setSendingTo(undefined)} />}
     </div>
   )

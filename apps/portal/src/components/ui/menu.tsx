@@ -1,5 +1,5 @@
 import * as Dropdown from "@radix-ui/react-dropdown-menu"
-import { Check, Ellipsis, type LucideIcon, Square, SquareCheck } from "lucide-react"
+import { Check, ChevronRight, Ellipsis, type LucideIcon, Square, SquareCheck } from "lucide-react"
 import { createContext, type ReactElement, type ReactNode, use, useState } from "react"
 import { cn } from "@/lib/cn"
 import { IconButton } from "./button"
@@ -54,17 +54,27 @@ export function MoreMenu({ label, children }: { label: string; children: ReactNo
 interface MenuItemProps {
   icon?: LucideIcon
   chosen?: boolean
+  /** Choosing it adds rows to the menu, which stays open. */
+  unfolds?: boolean
   destructive?: boolean
   onSelect: () => void
   children: ReactNode
 }
 
-export function MenuItem({ icon: Icon, chosen, destructive, onSelect, children }: MenuItemProps) {
+export function MenuItem({
+  icon: Icon,
+  chosen,
+  unfolds,
+  destructive,
+  onSelect,
+  children,
+}: MenuItemProps) {
   const opener = use(OpenerContext)
 
-  function select() {
+  function select(event: Event) {
+    if (unfolds) event.preventDefault()
     // A dialog hands the focus back to whatever had it, and this row will be gone by then.
-    opener?.focus()
+    else opener?.focus()
     onSelect()
   }
 
@@ -76,7 +86,7 @@ export function MenuItem({ icon: Icon, chosen, destructive, onSelect, children }
     >
       {Icon && <Icon />}
       <span className={ROW_TEXT}>{children}</span>
-      {chosen && <Check />}
+      {chosen ? <Check /> : unfolds && <ChevronRight className="text-muted-foreground" />}
     </Dropdown.Item>
   )
 }
