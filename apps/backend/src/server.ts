@@ -12,7 +12,7 @@ import type { Settings } from "./settings"
 /** The parts that an entry point chooses. The rest follow from the settings. */
 export type Parts = Omit<Context, "db" | "sendMail" | "mediaDir" | "publicUrl">
 
-export interface Server {
+interface Server {
   context: Context
   /** Takes no new request, and lets those under way finish. */
   stop(): Promise<void>

@@ -1,7 +1,7 @@
 // What a contractor's browser and the server say to each other.
 import {
+  itemSchema,
   MAX_SUBMISSION_PHOTOS,
-  PRIORITIES,
   STATUSES,
   submissionNoteInput,
   TOO_MANY_PHOTOS_MESSAGE,
@@ -28,17 +28,20 @@ const roundSchema = z.object({
 })
 export type Round = z.infer<typeof roundSchema>
 
-export const visitItemSchema = z.object({
-  id: z.string(),
-  number: z.number(),
-  reference: z.string().nullable(),
-  description: z.string(),
-  location: z.string(),
-  priority: z.enum(PRIORITIES),
-  dueDate: z.string().nullable(),
-  notes: z.string().nullable(),
-  status: z.enum(STATUSES),
-  returnReason: z.string().nullable(),
+const shownFields = itemSchema.pick({
+  id: true,
+  number: true,
+  reference: true,
+  description: true,
+  location: true,
+  priority: true,
+  dueDate: true,
+  notes: true,
+  status: true,
+  returnReason: true,
+})
+
+export const visitItemSchema = shownFields.extend({
   photos: z.array(visitPhotoSchema),
   /** Oldest first. */
   rounds: z.array(roundSchema),

@@ -53,11 +53,13 @@ export const projectInput = z.object({
 })
 export type ProjectInput = z.infer<typeof projectInput>
 
+export const UNKNOWN_CONTRACTOR_MESSAGE = "Contractor must be one of the project's."
+
 export const itemInput = z.object({
   description: requiredText("Description", MAX_LENGTH.description),
   location: requiredText("Location", MAX_LENGTH.location),
   priority: z.enum(PRIORITIES, "Priority must be low, medium, high or critical."),
-  contractorId: z.guid("Contractor must be one of the project's.").toLowerCase().nullable(),
+  contractorId: z.guid(UNKNOWN_CONTRACTOR_MESSAGE).toLowerCase().nullable(),
   dueDate: z.iso
     .date("Due date must be a day such as 2027-03-31.")
     .regex(/^(19|2\d)/, "Due date must be between 1900 and 2999.")

@@ -1,3 +1,7 @@
+import { MAX_LINK_ITEMS } from "./input-limits"
+
+export const LINK_FULL_MESSAGE = `A link can hold at most ${MAX_LINK_ITEMS} items.`
+
 export const LINK_DAYS = [1, 7, 14, 30] as const
 export type LinkDays = (typeof LINK_DAYS)[number]
 

@@ -20,7 +20,7 @@ export function isInside(location: string, place: string): boolean {
   return (locationKey(location) + DIVIDER).startsWith(locationKey(place) + DIVIDER)
 }
 
-export interface Place {
+interface Place {
   /** "Level 2 > Bathroom 3" */
   path: string
   /** "Bathroom 3" */

@@ -21,7 +21,7 @@ export const projectSchema = versioned.extend({
 })
 export type Project = z.infer<typeof projectSchema>
 
-const itemSchema = versioned.extend({
+export const itemSchema = versioned.extend({
   projectId: id,
   number: z.number(),
   /** Another number that the item is known by: a spreadsheet's, or a provisional one it lost. */

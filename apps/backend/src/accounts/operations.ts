@@ -2,7 +2,7 @@ import { ApiError } from "@fixvouch/api"
 import type { Branding } from "@fixvouch/domain"
 import type { Caller } from "../context"
 import { isUnlimited } from "../plans/queries"
-import { requirePermission } from "../projects/access"
+import { requireOwnerAccess } from "../projects/access"
 import * as queries from "./queries"
 
 export function updateAccount({ db, user }: Caller, changes: queries.ProfileChanges) {
@@ -14,7 +14,7 @@ export function saveBranding(
   { ownerId, ...branding }: Branding & { ownerId: string },
 ) {
   return db.transaction(async (sql) => {
-    requirePermission(await queries.findOwnerRole(sql, ownerId, user.id), "editBranding")
+    await requireOwnerAccess(sql, ownerId, user.id, "editBranding")
     if (!(await isUnlimited(sql, ownerId, now()))) {
       throw new ApiError("plan_limit", "Report branding is part of FixVouch Pro.")
     }

@@ -1,5 +1,5 @@
 import { endpoints } from "@fixvouch/api"
-import { DONE, userRoute } from "../http/route"
+import { userRoute } from "../http/route"
 import { deleteAccount } from "./deletion"
 import { saveBranding, updateAccount } from "./operations"
 import { thenReadAccount } from "./read-account"
@@ -7,9 +7,5 @@ import { thenReadAccount } from "./read-account"
 export const accountRoutes = [
   userRoute(endpoints.updateAccount, thenReadAccount(updateAccount)),
   userRoute(endpoints.saveBranding, thenReadAccount(saveBranding)),
-
-  userRoute(endpoints.deleteAccount, async (caller) => {
-    await deleteAccount(caller)
-    return DONE
-  }),
+  userRoute(endpoints.deleteAccount, deleteAccount),
 ]

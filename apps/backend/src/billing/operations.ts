@@ -2,7 +2,7 @@ import { ApiError } from "@fixvouch/api"
 import { subDays } from "date-fns"
 import { lockAccount } from "../accounts/lock-account"
 import type { Caller, Context } from "../context"
-import { type RateLimit, spend } from "../rate-limits"
+import { type RateLimit, spend } from "../rate-limits/operations"
 import { unavailable } from "../unavailable"
 import { findOrInsertUser, findReceipts, saveSubscription } from "./queries"
 

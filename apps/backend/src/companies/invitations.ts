@@ -3,7 +3,7 @@ import { ROLE_LABELS } from "@fixvouch/domain"
 import { lockAccount } from "../accounts/lock-account"
 import type { Caller } from "../context"
 import { lockCompany } from "../plans/queries"
-import { type RateLimit, spend } from "../rate-limits"
+import { type RateLimit, spend } from "../rate-limits/operations"
 import { manageCompany } from "./manage-company"
 import * as queries from "./member-queries"
 

@@ -1,8 +1,7 @@
-import { findOwnerRole } from "../accounts/queries"
 import type { Caller } from "../context"
 import type { Sql } from "../database/database"
 import { lockOwner } from "../plans/queries"
-import { requirePermission } from "../projects/access"
+import { requireOwnerAccess } from "../projects/access"
 
 /** An admin's write. Her role is read under the lock, so two admins cannot remove each other. */
 export function manageCompany<T>(
@@ -12,7 +11,7 @@ export function manageCompany<T>(
 ): Promise<T> {
   return db.transaction(async (sql) => {
     await lockOwner(sql, companyId)
-    requirePermission(await findOwnerRole(sql, companyId, user.id), "manageCompany")
+    await requireOwnerAccess(sql, companyId, user.id, "manageCompany")
     return work(sql)
   })
 }

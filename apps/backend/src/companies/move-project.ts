@@ -1,8 +1,7 @@
-import { findOwnerRole } from "../accounts/queries"
 import type { Caller } from "../context"
 import { findUsage, lockOwner } from "../plans/queries"
 import { requireRoom } from "../plans/require-room"
-import { projectDeleted, requireAccess, requirePermission } from "../projects/access"
+import { projectDeleted, requireAccess, requireOwnerAccess } from "../projects/access"
 import { type ProjectWrite, withProjectLock } from "../projects/write-project"
 import { giveProjectToCompany, measureProject } from "./company-queries"
 
@@ -12,7 +11,7 @@ export function moveProject(
 ) {
   return db.transaction(async (sql) => {
     await lockOwner(sql, companyId)
-    requirePermission(await findOwnerRole(sql, companyId, user.id), "addProject")
+    await requireOwnerAccess(sql, companyId, user.id, "addProject")
 
     await withProjectLock({ sql, actorId: user.id, now }, projectId, async (write) => {
       // It is there already after a lost reply.

@@ -3,7 +3,7 @@ import { countOf } from "@fixvouch/domain"
 import { lockAccount } from "../accounts/lock-account"
 import { findCompanies } from "../accounts/queries"
 import type { Caller } from "../context"
-import { type RateLimit, spend } from "../rate-limits"
+import { type RateLimit, spend } from "../rate-limits/operations"
 import * as queries from "./company-queries"
 import { manageCompany } from "./manage-company"
 

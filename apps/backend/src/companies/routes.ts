@@ -1,6 +1,6 @@
 import { endpoints } from "@fixvouch/api"
 import { thenReadAccount } from "../accounts/read-account"
-import { DONE, userRoute } from "../http/route"
+import { userRoute } from "../http/route"
 import { answerInvitation, inviteMember } from "./invitations"
 import { changeRole, leaveCompany, listMembers, removeMember } from "./members"
 import { moveProject } from "./move-project"
@@ -15,14 +15,6 @@ export const companyRoutes = [
   userRoute(endpoints.changeRole, thenReadAccount(changeRole)),
   userRoute(endpoints.removeMember, thenReadAccount(removeMember)),
   userRoute(endpoints.answerInvitation, thenReadAccount(answerInvitation)),
-
-  userRoute(endpoints.inviteMember, async (caller, invitation) => {
-    await inviteMember(caller, invitation)
-    return DONE
-  }),
-
-  userRoute(endpoints.moveProject, async (caller, move) => {
-    await moveProject(caller, move)
-    return DONE
-  }),
+  userRoute(endpoints.inviteMember, inviteMember),
+  userRoute(endpoints.moveProject, moveProject),
 ]

@@ -13,11 +13,14 @@ export interface Route {
   handle(context: Context, exchange: Exchange): Promise<void>
 }
 
+/** The answer for an operation that has nothing to report. */
+const DONE = { ok: true } as const
+
 type Operation<Who, Input extends z.ZodType, Output extends z.ZodType> = (
   who: Who,
   input: z.output<Input>,
   exchange: Exchange,
-) => Promise<z.output<Output>>
+) => Promise<z.output<Output> extends typeof DONE ? void : z.output<Output>>
 
 /** Makes routes that find out who calls, then parse the input, run one operation and answer. */
 export function routeFor<Who>(identify: (context: Context, exchange: Exchange) => Promise<Who>) {
@@ -30,8 +33,8 @@ export function routeFor<Who>(identify: (context: Context, exchange: Exchange) =
     async handle(context, exchange) {
       const { request, response } = exchange
       const who = await identify(context, exchange)
-      const run = (sent: object) =>
-        operation(who, parseInput(input, { ...sent, ...request.params }), exchange)
+      const run = async (sent: object) =>
+        (await operation(who, parseInput(input, { ...sent, ...request.params }), exchange)) ?? DONE
 
       if (method === "get" || method === "delete") response.json(await run(request.query))
       else if (gzip) response.json(await withPackedJson(exchange, run))
@@ -42,6 +45,3 @@ export function routeFor<Who>(identify: (context: Context, exchange: Exchange) =
 
 export const publicRoute = routeFor(async (context) => context)
 export const userRoute = routeFor<Caller>(authenticate)
-
-/** The answer of an operation that has nothing to report. */
-export const DONE = { ok: true } as const

@@ -3,7 +3,7 @@ import { recheckSubscriptions } from "../billing/operations"
 import type { Context } from "../context"
 import { expireLinks } from "../links/end-links"
 import { sweepMedia } from "../media/operations"
-import { forgetOldRateLimits } from "../rate-limits"
+import { forgetOldRateLimits } from "../rate-limits/operations"
 import { mailDigests, mailReturns } from "../review/mails"
 import { forgetExpiredSignIns } from "../sign-in/operations"
 

@@ -1,10 +1,10 @@
 import { ApiError, type endpoints, type Link } from "@fixvouch/api"
 import {
   expiryAfter,
-  INACTIVE_LINK_MESSAGE,
   isLive,
   type LinkDays,
   linkState,
+  UNKNOWN_CONTRACTOR_MESSAGE,
 } from "@fixvouch/domain"
 import type { z } from "zod"
 import type { Caller } from "../context"
@@ -14,6 +14,7 @@ import { findContractors } from "../projects/contractor-queries"
 import { type ProjectWrite, writeProject } from "../projects/write-project"
 import { hashDigits } from "../secrets"
 import { revokeLinks } from "./end-links"
+import { linkInactive } from "./link-inactive"
 import { newAddress } from "./new-address"
 import * as queries from "./queries"
 import { type ItemsToSend, sendItems } from "./send-items"
@@ -112,12 +113,12 @@ function withState({ lockedUntil, ...link }: queries.StoredLink, now: Date): Lin
 }
 
 function requireLive(link: Link): Link {
-  if (!isLive(link.state)) throw new ApiError("link_inactive", INACTIVE_LINK_MESSAGE)
+  if (!isLive(link.state)) throw linkInactive()
   return link
 }
 
 async function requireContractor(write: ProjectWrite, contractorId: string): Promise<void> {
   const [contractor] = await findContractors(write, [contractorId])
   if (contractor && !contractor.record.deletedAt) return
-  throw new ApiError("invalid", "Contractor must be one of the project's.")
+  throw new ApiError("invalid", UNKNOWN_CONTRACTOR_MESSAGE)
 }

@@ -4,6 +4,7 @@ import {
   allows,
   countOf,
   type Item,
+  LINK_FULL_MESSAGE,
   logServerEdit,
   MAX_LINK_ITEMS,
   STATUS_LABELS,
@@ -36,7 +37,7 @@ export async function sendItems(write: ProjectWrite, link: Link, input: ItemsToS
   items.forEach(requireSendable)
   const added = items.filter(isNew)
   if (link.itemCount + added.length > MAX_LINK_ITEMS) {
-    throw new ApiError("invalid", `A link can hold at most ${MAX_LINK_ITEMS} items.`)
+    throw new ApiError("invalid", LINK_FULL_MESSAGE)
   }
   if (!input.confirmed) await requireNothingMoves(write, link, added, linkOf)
 

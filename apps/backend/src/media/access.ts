@@ -1,9 +1,8 @@
 import { ApiError, type UploadTarget } from "@fixvouch/api"
-import { findOwnerRole } from "../accounts/queries"
 import type { Context } from "../context"
 import type { Exchange } from "../http/body"
-import { requireAccess, requirePermission } from "../projects/access"
-import { type RateLimit, spend } from "../rate-limits"
+import { requireAccess, requireOwnerAccess } from "../projects/access"
+import { type RateLimit, spend } from "../rate-limits/operations"
 import { authenticate, sessionToken } from "../sign-in/sessions"
 import { canSeePhoto, visitorOf } from "../visits/visitor"
 import { type MediaOwner, userCanSee } from "./queries"
@@ -19,7 +18,7 @@ export async function requireUploader(
   if ("projectId" in target) {
     await requireAccess(db, target.projectId, user.id, "edit")
   } else {
-    requirePermission(await findOwnerRole(db, target.brandOwnerId, user.id), "editBranding")
+    await requireOwnerAccess(db, target.brandOwnerId, user.id, "editBranding")
   }
   await spend(context, UPLOADS, user.id)
   return target

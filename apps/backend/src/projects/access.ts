@@ -1,10 +1,10 @@
 import { ApiError } from "@fixvouch/api"
 import { can, type Permission, type Role, ROLE_LABELS } from "@fixvouch/domain"
+import { findOwnerRole } from "../accounts/queries"
 import type { Sql } from "../database/database"
 import { findRole } from "./project-queries"
 
-export function requirePermission(role: Role | undefined, permission: Permission): void {
-  if (!role) throw new ApiError("forbidden", "You don't have access to this.")
+export function requirePermission(role: Role, permission: Permission): void {
   if (can(role, permission)) return
   throw new ApiError("forbidden", `Your role (${ROLE_LABELS[role]}) does not allow this.`)
 }
@@ -21,6 +21,18 @@ export async function requireAccess(
   if (!access.role) throw new ApiError("forbidden", "You don't have access to this project.")
   if (permission) requirePermission(access.role, permission)
   return access.role
+}
+
+/** The same towards the owner of projects, which is the user herself or a company. */
+export async function requireOwnerAccess(
+  sql: Sql,
+  ownerId: string,
+  userId: string,
+  permission: Permission,
+): Promise<void> {
+  const role = await findOwnerRole(sql, ownerId, userId)
+  if (!role) throw new ApiError("forbidden", "You don't have access to this.")
+  requirePermission(role, permission)
 }
 
 export function noSuchProject(): ApiError {

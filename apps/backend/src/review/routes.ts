@@ -1,10 +1,5 @@
 import { endpoints } from "@fixvouch/api"
-import { DONE, userRoute } from "../http/route"
+import { userRoute } from "../http/route"
 import { decide } from "./decide"
 
-export const reviewRoutes = [
-  userRoute(endpoints.decideSubmission, async (caller, input) => {
-    await decide(caller, input)
-    return DONE
-  }),
-]
+export const reviewRoutes = [userRoute(endpoints.decideSubmission, decide)]

@@ -3,7 +3,7 @@ import { ApiError } from "@fixvouch/api"
 import { addDays, addMinutes } from "date-fns"
 import { readAccount } from "../accounts/read-account"
 import type { Context } from "../context"
-import { type RateLimit, spend } from "../rate-limits"
+import { type RateLimit, spend } from "../rate-limits/operations"
 import { digitsMatch, hashDigits, hashToken, newToken } from "../secrets"
 import * as queries from "./queries"
 

@@ -1,17 +1,16 @@
 import { endpoints } from "@fixvouch/api"
 import { milliseconds } from "date-fns"
 import { privateCookie } from "../http/cookies"
-import { DONE, publicRoute } from "../http/route"
+import { publicRoute } from "../http/route"
 import { endSession, openSession, sendCode } from "./operations"
 import { SESSION_COOKIE, sessionToken } from "./sessions"
 
 const PORTAL_SESSION_DAYS = 30
 
 export const signInRoutes = [
-  publicRoute(endpoints.requestCode, async (context, { email }, { request }) => {
-    await sendCode(context, email, request.ip ?? "")
-    return DONE
-  }),
+  publicRoute(endpoints.requestCode, (context, { email }, { request }) =>
+    sendCode(context, email, request.ip ?? ""),
+  ),
 
   publicRoute(endpoints.signIn, (context, credentials) => openSession(context, credentials)),
 
@@ -25,6 +24,5 @@ export const signInRoutes = [
   publicRoute(endpoints.signOut, async (context, _input, { request, response }) => {
     await endSession(context, sessionToken(request))
     response.clearCookie(SESSION_COOKIE, privateCookie(context))
-    return DONE
   }),
 ]

@@ -1,5 +1,5 @@
 import pLimit from "p-limit"
-import type { RateLimit } from "../rate-limits"
+import type { RateLimit } from "../rate-limits/operations"
 
 /** A large spreadsheet takes much memory and a whole core, so the server works on one at a time. */
 export const inTurn = pLimit(1)

@@ -7,6 +7,7 @@ import {
   mergeItemEdits,
   type Push,
   type Status,
+  UNKNOWN_CONTRACTOR_MESSAGE,
 } from "@fixvouch/domain"
 import { requireRoom } from "../plans/require-room"
 import { requirePermission } from "../projects/access"
@@ -91,6 +92,6 @@ function checkItem(before: Item, after: Item, change: ItemChange, contractorIds:
 
   const { contractorId } = after
   if (contractorId && contractorId !== before.contractorId && !contractorIds.has(contractorId)) {
-    throw new ApiError("invalid", "Contractor must be one of the project's.")
+    throw new ApiError("invalid", UNKNOWN_CONTRACTOR_MESSAGE)
   }
 }

@@ -6,13 +6,12 @@ import {
   projectInput,
   type Push,
 } from "@fixvouch/domain"
-import { findOwnerRole } from "../accounts/queries"
 import type { Caller } from "../context"
 import { parseInput } from "../http/parse-input"
 import { revokeLinks } from "../links/end-links"
 import { lockOwner } from "../plans/queries"
 import { requireOwnerRoom } from "../plans/require-room"
-import { requirePermission } from "../projects/access"
+import { requireOwnerAccess, requirePermission } from "../projects/access"
 import * as queries from "../projects/project-queries"
 import { creationOf, type PushWrite, refusalOf, touches } from "./settle"
 
@@ -30,7 +29,7 @@ export function createProject(
   return db.transaction(async (sql) => {
     await lockOwner(sql, ownerId)
     if (await queries.findProject(sql, change.id)) return
-    if (fixed.companyId) requirePermission(await findOwnerRole(sql, ownerId, user.id), "addProject")
+    if (fixed.companyId) await requireOwnerAccess(sql, ownerId, user.id, "addProject")
 
     const blank = blankProject({ id: change.id, ownerType, ownerId }, createdAt)
     const project = mergeEdits({ record: blank, log: [] }, change.edits, push)

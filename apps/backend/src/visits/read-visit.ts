@@ -1,8 +1,9 @@
 import type { Visit, VisitItem } from "@fixvouch/api"
 import { countByStatus, FORMER_MEMBER, inWorkOrder } from "@fixvouch/domain"
 import type { Database } from "../database/database"
+import { linkInactive } from "../links/link-inactive"
 import { findHeading, findOutline, findVisitItems } from "./item-queries"
-import { linkInactive, requireAdmitted, type Visitor } from "./visitor"
+import { requireAdmitted, type Visitor } from "./visitor"
 
 const FIRST_ITEMS = 50
 

@@ -1,7 +1,7 @@
 import { endpoints } from "@fixvouch/api"
 import { milliseconds } from "date-fns"
 import { privateCookie } from "../http/cookies"
-import { DONE, routeFor } from "../http/route"
+import { routeFor } from "../http/route"
 import { openLink } from "./open-link"
 import { listVisitItems } from "./read-visit"
 import { submitWork } from "./submit-work"
@@ -19,11 +19,6 @@ export const visitRoutes = [
   }),
 
   visitorRoute(endpoints.listVisitItems, listVisitItems),
-
-  visitorRoute(endpoints.removeUpload, async (visitor, { linkId, uploadId }) => {
-    await removeUpload(visitor, linkId, uploadId)
-    return DONE
-  }),
-
+  visitorRoute(endpoints.removeUpload, removeUpload),
   visitorRoute(endpoints.submitWork, submitWork),
 ]

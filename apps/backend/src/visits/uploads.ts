@@ -4,7 +4,7 @@ import { MAX_SUBMISSION_PHOTOS, TOO_MANY_PHOTOS_MESSAGE } from "@fixvouch/domain
 import type { Sql } from "../database/database"
 import type { PreparedImage } from "../media/images"
 import { storeImage } from "../media/operations"
-import { type RateLimit, spend } from "../rate-limits"
+import { type RateLimit, spend } from "../rate-limits/operations"
 import { requireToDo } from "./require-to-do"
 import { requireAdmitted, type Visitor, writeThroughLink } from "./visitor"
 import { findWaitingUploads, forgetUpload, type LinkItem, markWaiting } from "./work-queries"
@@ -31,7 +31,10 @@ export async function uploadThroughLink(
   })
 }
 
-export async function removeUpload(visitor: Visitor, linkId: string, uploadId: string) {
+export async function removeUpload(
+  visitor: Visitor,
+  { linkId, uploadId }: { linkId: string; uploadId: string },
+) {
   await requireAdmitted(visitor, linkId)
   await forgetUpload(visitor.db, linkId, uploadId)
 }

@@ -1,11 +1,11 @@
 // A contractor has no account. His browser holds one cookie, and each link that it has opened
 // keeps that cookie's hash.
 import { ApiError } from "@fixvouch/api"
-import { INACTIVE_LINK_MESSAGE } from "@fixvouch/domain"
 import type { Context } from "../context"
 import type { Sql } from "../database/database"
 import type { Exchange } from "../http/body"
 import { readCookie } from "../http/cookies"
+import { linkInactive } from "../links/link-inactive"
 import { projectTransaction, type ProjectWrite, withProjectLock } from "../projects/write-project"
 import { hashToken } from "../secrets"
 import { findLiveLink, visitorCanSee } from "./access-queries"
@@ -56,9 +56,4 @@ export async function canSeePhoto({ db, cookie, now }: Visitor, key: string): Pr
 
 export function pinNeeded(): ApiError {
   return new ApiError("pin_needed", "Enter the PIN to open this link.")
-}
-
-/** The same for an unknown, an expired and a revoked link. */
-export function linkInactive(): ApiError {
-  return new ApiError("link_inactive", INACTIVE_LINK_MESSAGE)
 }

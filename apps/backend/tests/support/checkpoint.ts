@@ -1,6 +1,6 @@
 import type { Sql } from "../../src/database/database"
 
-export async function tablesOf(sql: Sql): Promise<string[]> {
+async function tablesOf(sql: Sql): Promise<string[]> {
   const tables = await sql.query<{ name: string }>(
     "select tablename as name from pg_tables where schemaname = 'public' order by name",
   )

@@ -7,7 +7,7 @@ import { createEnvironment } from "./environment"
 
 const MAIN = fileURLToPath(new URL("../../src/main.ts", import.meta.url))
 
-export const PATIENTLY = { timeout: 150_000 }
+const PATIENTLY = { timeout: 150_000 }
 
 /** The production entry as `npm start` runs it. `preload` is a file here that hands a fault in. */
 export function spawnServer(variables: Record<string, string>, preload?: string) {

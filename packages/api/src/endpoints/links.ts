@@ -1,4 +1,4 @@
-import { linkDaysInput, MAX_LINK_ITEMS, pinInput } from "@fixvouch/domain"
+import { LINK_FULL_MESSAGE, linkDaysInput, MAX_LINK_ITEMS, pinInput } from "@fixvouch/domain"
 import { z } from "zod"
 import { endpoint, id } from "../endpoint"
 import { linkSchema } from "../resources"
@@ -9,10 +9,7 @@ const oneLink = z.object({ projectId: id, linkId: id })
 const sharedLink = z.object({ link: linkSchema, url: z.string() })
 
 const itemsToSend = {
-  itemIds: z
-    .array(id)
-    .min(1, "Choose at least one item.")
-    .max(MAX_LINK_ITEMS, `A link can hold at most ${MAX_LINK_ITEMS} items.`),
+  itemIds: z.array(id).min(1, "Choose at least one item.").max(MAX_LINK_ITEMS, LINK_FULL_MESSAGE),
   /**
    * Without it, taking items from another contractor or another live link gets
    * `confirmation_needed`, with a message that says what would move.

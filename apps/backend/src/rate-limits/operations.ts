@@ -1,9 +1,10 @@
 import { ApiError } from "@fixvouch/api"
 import { formatDistanceStrict } from "date-fns"
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible"
-import type { Context } from "./context"
-import { explainOutage } from "./database/database"
-import { hashToken } from "./secrets"
+import type { Context } from "../context"
+import { explainOutage } from "../database/database"
+import { hashToken } from "../secrets"
+import { deleteExpired } from "./queries"
 
 export interface RateLimit {
   /** What is counted, as it reads after "Too many". */
@@ -36,6 +37,6 @@ export async function spend({ db }: Context, limit: RateLimit, subject: string):
   }
 }
 
-export async function forgetOldRateLimits({ db, now }: Context): Promise<void> {
-  await db.query("delete from rate_limits where expire < $1", [now().getTime()])
+export function forgetOldRateLimits({ db, now }: Context): Promise<void> {
+  return deleteExpired(db, now())
 }
