@@ -38,7 +38,7 @@ export async function startServer(settings: Settings, parts: Parts): Promise<Ser
   const http = createServer(createApp(context, settings.TRUSTED_PROXIES))
   // Longer than a proxy keeps an idle connection, so that the proxy is always the one to close it.
   http.keepAliveTimeout = 125_000
-  await once(http.listen(settings.PORT), "listening")
+  await once(http.listen(settings.PORT, settings.LISTEN_ADDRESS), "listening")
   const stopJobs = scheduleJobs(context)
 
   return {

@@ -22,6 +22,9 @@ const settingsSchema = z.object({
     .string("must be the folder that holds the photos")
     .min(1)
     .transform((folder) => path.resolve(folder)),
+  LISTEN_ADDRESS: z
+    .union([z.ipv4(), z.ipv6()], "must be an IP address, such as 127.0.0.1")
+    .optional(),
   PORT: z.coerce.number("must be a port number").int().min(1).max(65_535).default(4000),
   TRUSTED_PROXIES: z.coerce.number("must be a count of proxies").int().min(0).default(0),
 })

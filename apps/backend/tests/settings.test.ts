@@ -23,6 +23,7 @@ test.for([
   ["PUBLIC_URL", "fixvouch.example.com"],
   ["PUBLIC_URL", "https://example.com/fixvouch"],
   ["MEDIA_DIR", ""],
+  ["LISTEN_ADDRESS", "here"],
   ["PORT", "70000"],
   ["TRUSTED_PROXIES", "yes"],
 ])("%s=%j is refused, with what it must be", ([name, value]) => {

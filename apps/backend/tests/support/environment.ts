@@ -32,6 +32,7 @@ export async function createEnvironment() {
       MAIL_FROM: "FixVouch <no-reply@example.com>",
       PUBLIC_URL: url,
       MEDIA_DIR: mediaDir,
+      LISTEN_ADDRESS: "127.0.0.1",
       PORT: String(port),
     },
     async remove() {
