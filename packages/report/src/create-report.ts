@@ -12,11 +12,12 @@ import { embedJpeg } from "./pdf/image"
 import { cover } from "./sections/cover"
 import { addDetails } from "./sections/details"
 import { footer, runningHead } from "./sections/margins"
-import { REPORT_TITLE, type Setting } from "./sections/parts"
+import type { Setting } from "./sections/parts"
 import { addSchedule } from "./sections/schedule"
 import { signOff } from "./sections/sign-off"
 import { addSummary } from "./sections/summary"
 import { itemsInScope, reportGroups } from "./selection"
+import { REPORT_TITLE } from "./title"
 
 /** A project's report as the bytes of a PDF. It rejects when its signal is aborted. */
 export async function createReport<P extends Photo>(

@@ -4,7 +4,8 @@ import { type Block, onGround, sideBySide, space, stack } from "../layout/blocks
 import { oneLine } from "../layout/text"
 import { MARGIN, TYPE } from "../layout/theme"
 import { fitInside, type Image } from "../pdf/image"
-import { REPORT_TITLE, type Setting } from "./parts"
+import { REPORT_TITLE } from "../title"
+import type { Setting } from "./parts"
 
 const LOGO_FRAME = { width: 170, height: 44 }
 const GUTTER = 16

@@ -4,7 +4,8 @@ import type { ReportContent } from "../input"
 import { type Block, sideBySide, space, stack } from "../layout/blocks"
 import { oneLine } from "../layout/text"
 import { TYPE } from "../layout/theme"
-import { REPORT_TITLE, type Setting } from "./parts"
+import { REPORT_TITLE } from "../title"
+import type { Setting } from "./parts"
 
 const RIGHT_WIDTH = 140
 

@@ -25,7 +25,6 @@ export interface Setting extends Typesetter {
   contractorNames: Map<string | null, string>
 }
 
-export const REPORT_TITLE = "Punch list report"
 export const STATUS_WIDTH = 70
 const PADDING = 6
 const COUNT_WIDTH = 70
