@@ -117,3 +117,9 @@ test("a browser without storage can still submit a photo", async ({ page, server
   await submitted(page)
   expect((await sent.records()).photos).toHaveLength(1)
 })
+
+test("a form opened at the foot of the screen comes into view", async ({ page, server }) => {
+  await page.setViewportSize({ width: 360, height: 520 })
+  await startAnswer(page, server)
+  await expect(page.getByRole("button", { name: "Submit" })).toBeInViewport()
+})

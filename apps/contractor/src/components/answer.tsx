@@ -19,35 +19,40 @@ interface AnswerProps {
 
 /** What the contractor says of an item that is his to do. */
 export function Answer({ linkId, item }: AnswerProps) {
-  const [declining, setDeclining] = useState(false)
+  const [opened, setOpened] = useState<"draft" | "reasons">()
   const draft = draftOf(item.id)
 
+  function startDraft() {
+    setOpened("draft")
+    changeDraft(item.id, () => ({}))
+  }
+
   function send(excuse?: string) {
-    setDeclining(false)
+    setOpened("draft")
     rememberPlace(null)
     submit(linkId, item, [excuse, draft?.note].filter(Boolean).join("\n"))
   }
 
-  if (declining) return <CannotDo onSubmit={send} onCancel={() => setDeclining(false)} />
+  if (opened === "reasons") return <CannotDo onSubmit={send} onCancel={() => setOpened("draft")} />
   if (draft || item.uploads.length > 0) {
     const queued = draft?.submission
     return (
-      <Panel title={queued ? "Your answer" : "Completion photos"}>
+      <Panel title={queued ? "Your answer" : "Completion photos"} isAskedFor={Boolean(opened)}>
         <DraftPhotos item={item} removable={!queued} />
         {queued ? (
           <Queued item={item} note={queued.note} />
         ) : (
-          <WorkForm item={item} onSubmit={() => send()} onDecline={() => setDeclining(true)} />
+          <WorkForm item={item} onSubmit={() => send()} onDecline={() => setOpened("reasons")} />
         )}
       </Panel>
     )
   }
   return (
     <div class="buttons">
-      <button class="button primary" onClick={() => changeDraft(item.id, () => ({}))}>
+      <button class="button primary" onClick={startDraft}>
         I've fixed this
       </button>
-      <button class="button ghost" onClick={() => setDeclining(true)}>
+      <button class="button ghost" onClick={() => setOpened("reasons")}>
         Can't do this
       </button>
     </div>

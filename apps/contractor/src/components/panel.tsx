@@ -2,17 +2,26 @@ import type { ComponentChildren } from "preact"
 
 interface PanelProps {
   title: string
+  /** False for one that a reload has brought back. */
+  isAskedFor: boolean
   children: ComponentChildren
 }
 
-/** A panel takes the place of the button that opened it, so it takes over the focus too. */
-function takeFocus(panel: HTMLElement | null) {
-  if (document.activeElement === document.body) panel?.focus({ preventScroll: true })
+/** It takes the place of the button that opened it, which may have been at the screen's edge. */
+function present(panel: HTMLElement | null) {
+  panel?.focus({ preventScroll: true })
+  panel?.scrollIntoView({ block: "nearest" })
 }
 
-export function Panel({ title, children }: PanelProps) {
+export function Panel({ title, isAskedFor, children }: PanelProps) {
   return (
-    <div class="panel stack" role="group" aria-label={title} tabIndex={-1} ref={takeFocus}>
+    <div
+      class="panel stack"
+      role="group"
+      aria-label={title}
+      tabIndex={-1}
+      ref={isAskedFor ? present : undefined}
+    >
       <h5>{title}</h5>
       {children}
     </div>

@@ -12,7 +12,7 @@ export function CannotDo({ onSubmit, onCancel }: CannotDoProps) {
   const [chosen, setChosen] = useState("")
   const name = useId()
   return (
-    <Panel title="Why can't you do this?">
+    <Panel title="Why can't you do this?" isAskedFor>
       <div>
         {REASONS.map((reason) => (
           <label key={reason} class="choice">

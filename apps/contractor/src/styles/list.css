@@ -121,6 +121,7 @@ section h2 {
   border-radius: 10px;
   background: var(--color-card);
   outline: 0;
+  scroll-margin-bottom: 16px;
 
   h5 {
     font-size: 0.875rem;
