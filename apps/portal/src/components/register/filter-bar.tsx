@@ -25,67 +25,66 @@ export function FilterBar({ view: { filter, grouping }, onChangeView }: FilterBa
   return (
     <div
       role="search"
-      className="flex min-h-14 shrink-0 flex-wrap items-center gap-2 border-b px-4 py-2 lg:px-6"
+      className="grid min-h-14 shrink-0 grid-cols-[1fr_auto] items-center gap-2 border-b px-4 py-2 lg:px-6 @4xl:grid-cols-[14rem_1fr_auto]"
     >
       <SearchField
         ref={search}
         label="Search items"
         value={filter.search ?? ""}
         onChange={(text) => change({ search: text })}
-        className="@max-4xl:order-first @max-4xl:grow @max-4xl:basis-[calc(100%-12.5rem)] @4xl:w-56"
       />
-      <MultiChip
-        label="Status"
-        choices={STATUS_CHOICES}
-        chosen={filter.statuses}
-        onChange={(statuses) => change({ statuses })}
-      />
-      <MultiChip
-        label="Priority"
-        choices={PRIORITY_CHOICES}
-        chosen={filter.priorities}
-        onChange={(priorities) => change({ priorities })}
-      />
-      <MultiChip
-        label="Contractor"
-        choices={[
-          ...contractorChoices(contractors, assigned),
-          { value: null, label: NO_CONTRACTOR },
-        ]}
-        chosen={filter.contractorIds}
-        onChange={(contractorIds) => change({ contractorIds })}
-      />
-      <ChipMenu label="Location" summary={filter.place}>
-        <PlaceChoices chosen={filter.place} onChoose={(place) => change({ place })} />
-      </ChipMenu>
-      <Chip active={overdue} aria-pressed={overdue} onClick={() => change({ overdue: !overdue })}>
-        Overdue
-      </Chip>
-      <Chip active={deleted} aria-pressed={deleted} onClick={() => change({ deleted: !deleted })}>
-        Deleted
-      </Chip>
-      {isFiltered(filter) && (
-        <Button
-          variant="ghost"
-          className="h-8 rounded-full text-[13px] text-muted-foreground"
-          onClick={() => onChangeView({ filter: {} })}
-        >
-          Clear
-        </Button>
-      )}
-      <div className="ml-auto @max-4xl:order-first">
-        <ChipMenu label="Group by" summary={grouping === "none" ? undefined : grouping}>
-          {REPORT_CHOICES.grouping.map(({ value, label }) => (
-            <MenuItem
-              key={value}
-              chosen={value === grouping}
-              onSelect={() => onChangeView({ grouping: value })}
-            >
-              {label}
-            </MenuItem>
-          ))}
+      <div className="flex flex-wrap gap-2 @max-4xl:col-span-2 @max-4xl:row-start-2">
+        <MultiChip
+          label="Status"
+          choices={STATUS_CHOICES}
+          chosen={filter.statuses}
+          onChange={(statuses) => change({ statuses })}
+        />
+        <MultiChip
+          label="Priority"
+          choices={PRIORITY_CHOICES}
+          chosen={filter.priorities}
+          onChange={(priorities) => change({ priorities })}
+        />
+        <MultiChip
+          label="Contractor"
+          choices={[
+            ...contractorChoices(contractors, assigned),
+            { value: null, label: NO_CONTRACTOR },
+          ]}
+          chosen={filter.contractorIds}
+          onChange={(contractorIds) => change({ contractorIds })}
+        />
+        <ChipMenu label="Location" summary={filter.place}>
+          <PlaceChoices chosen={filter.place} onChoose={(place) => change({ place })} />
         </ChipMenu>
+        <Chip active={overdue} aria-pressed={overdue} onClick={() => change({ overdue: !overdue })}>
+          Overdue
+        </Chip>
+        <Chip active={deleted} aria-pressed={deleted} onClick={() => change({ deleted: !deleted })}>
+          Deleted
+        </Chip>
+        {isFiltered(filter) && (
+          <Button
+            variant="ghost"
+            className="h-8 rounded-full text-[13px] text-muted-foreground"
+            onClick={() => onChangeView({ filter: {} })}
+          >
+            Clear
+          </Button>
+        )}
       </div>
+      <ChipMenu label="Group by" summary={grouping === "none" ? undefined : grouping}>
+        {REPORT_CHOICES.grouping.map(({ value, label }) => (
+          <MenuItem
+            key={value}
+            chosen={value === grouping}
+            onSelect={() => onChangeView({ grouping: value })}
+          >
+            {label}
+          </MenuItem>
+        ))}
+      </ChipMenu>
     </div>
   )
 }

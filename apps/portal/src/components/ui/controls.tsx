@@ -3,7 +3,7 @@ import { type ComponentProps, type ReactNode, type Ref, useState } from "react"
 import { cn } from "@/lib/cn"
 
 const CONTROL =
-  "block min-h-9 w-full min-w-0 rounded-lg border border-input bg-card px-3 -outline-offset-1 placeholder:text-muted-foreground disabled:opacity-60 aria-invalid:border-danger pointer-coarse:min-h-11 pointer-coarse:text-base"
+  "block min-h-9 w-full min-w-0 rounded-lg border border-input bg-card px-3 py-1.75 -outline-offset-1 placeholder:text-muted-foreground disabled:opacity-60 aria-invalid:border-danger pointer-coarse:min-h-11 pointer-coarse:text-base"
 
 export interface Choice<Value = string> {
   value: Value
@@ -21,7 +21,7 @@ export function Textarea(props: ComponentProps<"textarea">) {
       rows={4}
       className={cn(
         CONTROL,
-        "field-sizing-content max-h-64 min-h-16 py-2 supports-[field-sizing:content]:resize-none",
+        "field-sizing-content max-h-64 min-h-16 supports-[field-sizing:content]:resize-none",
       )}
       {...props}
     />
