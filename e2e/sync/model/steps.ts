@@ -1,6 +1,6 @@
 // What people and networks do to a project. A step's numbers choose among what exists by then.
 import { endpoints, hasCode } from "@fixvouch/api"
-import { allows } from "@fixvouch/domain"
+import { allows, reviewQueue } from "@fixvouch/domain"
 import fc from "fast-check"
 import { openLink, sendLink } from "../../../apps/backend/tests/support/contractor"
 import { deleteItems, editItems } from "../../../apps/mobile/store/item-actions"
@@ -108,8 +108,9 @@ const ACTS = {
   },
   async decide({ user, projectId, onServer, pick, text: reason }: Turn) {
     const decision = pick(["accepted", "returned"] as const) ?? "accepted"
-    const pending = (await onServer()).submissions.filter((one) => one.decision === "pending")
-    for (const { id: submissionId } of pending) {
+    const { items, submissions } = await onServer()
+    for (const { submission } of reviewQueue(items, submissions)) {
+      const submissionId = submission.id
       await user.api.call(endpoints.decideSubmission, { projectId, submissionId, decision, reason })
     }
   },
