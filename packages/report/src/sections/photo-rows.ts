@@ -36,18 +36,15 @@ export function photoRows(setting: Setting, photos: ItemFigures): Block[] {
   while (before.length + completion.length > 0) {
     const share = before.length > 0 && completion.length > 0 ? columns / 2 : columns
     const sides = [before.splice(0, share), completion.splice(0, share)]
+      .filter((figures) => figures.length > 0)
+      .map((figures) => figures.map((figure) => captioned(setting, figure, frame)))
+    const tallest = Math.max(...sides.flat().map((block) => block.height))
+    const onBaseline = (block: Block) => ({
+      width: pitch,
+      blocks: [space(tallest - block.height), block],
+    })
     const row = sideBySide(
-      sides
-        .filter((figures) => figures.length > 0)
-        .map((figures) => ({
-          width: share * pitch,
-          blocks: sideBySide(
-            figures.map((figure) => ({
-              width: pitch,
-              blocks: [captioned(setting, figure, frame)],
-            })),
-          ),
-        })),
+      sides.map((blocks) => ({ width: share * pitch, blocks: sideBySide(blocks.map(onBaseline)) })),
     )
     rows.push(stack([space(PHOTO_GUTTER), ...row]))
   }
