@@ -50,12 +50,7 @@ export function ShareDialog({ shared, returned, onClose }: ShareDialogProps) {
         <Field label="Address" error={copy.isError ? COPY_FAILED : undefined}>
           {(control) => (
             <div className="flex gap-2">
-              <Input
-                {...control}
-                readOnly
-                value={url}
-                onFocus={({ target }) => target.setSelectionRange(0, url.length, "backward")}
-              />
+              <Input {...control} readOnly value={url} onFocus={({ target }) => target.select()} />
               <Button
                 variant="primary"
                 icon={copy.isSuccess ? Check : Copy}

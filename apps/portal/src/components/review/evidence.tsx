@@ -23,7 +23,7 @@ export function Evidence({ review: { item, submission } }: { review: PendingRevi
   return (
     <div className="flex flex-1 flex-col gap-4 overflow-y-auto p-4 wrap-anywhere lg:px-6 lg:py-5">
       <div>
-        <h2 className="max-h-21 overflow-y-auto text-base font-semibold">
+        <h2 className="max-h-18 overflow-y-auto text-base font-semibold">
           <Link
             to={registerPath(item.projectId, { itemId: item.id })}
             title="Open in the register"

@@ -34,7 +34,9 @@ export function Dialog({ title, onClose, className, children }: DialogProps) {
       onKeyDown={(event) => event.key === "Escape" && askToClose(event)}
       onCancel={(event) => event.target === event.currentTarget && askToClose(event)}
       className={cn(
-        "m-auto max-h-[calc(100dvh-2rem)] w-120 max-w-[calc(100vw-2rem)] flex-col rounded-xl border bg-card text-foreground shadow-2xl backdrop:bg-black/50 open:flex",
+        "m-auto max-h-[calc(100dvh-2rem)] w-120 max-w-[calc(100vw-2rem)] flex-col rounded-xl border bg-card text-foreground shadow-2xl open:flex",
+        // In older browsers a backdrop cannot read the theme's variables.
+        "backdrop:bg-[#00000080]",
         className,
       )}
     >
