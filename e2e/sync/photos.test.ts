@@ -50,6 +50,16 @@ test("an item whose photo failed shows as not fully sent", async () => {
   expect((await phone.lists(projectId)).unsent).toMatchObject([{ itemId, state: "failed" }])
 })
 
+test("a photo whose upload failed outlasts a pull and the next clean-up", async () => {
+  const { user, phone, projectId, itemId, photo } = await siteWithFailedPhoto()
+  await user.push(projectId, editOf({ type: "item", id: itemId }, { notes: "From the office" }))
+  await phone.sync.records()
+  await phone.restart()
+  await phone.store.open(projectId)
+  await phone.sync.sendAll()
+  expect((await photo()).uploadState).toBe("uploaded")
+})
+
 test("a failed upload rests, and then is tried again by itself", async () => {
   const { phone, photo } = await siteWithFailedPhoto()
   server.moveClock({ minutes: -1 })
@@ -100,6 +110,11 @@ test("an upload that the server swept before its record came goes up again", asy
   await phone.sync.inBackground()
   const [{ remoteKey }] = (await onServer()).photos
   expect((await user.api.downloadImage(remoteKey, "full")).length).toBeGreaterThan(0)
+})
+
+test("a photo's path is stored relative to the document folder", async () => {
+  const { photo } = await siteWithPhoto()
+  expect((await photo()).localPath).toMatch(/^photos\//)
 })
 
 test("photos show and upload after the document folder has moved", async () => {

@@ -67,12 +67,12 @@ test("Acceptance 3: after an arrow is saved, the list shows the marked copy and 
   await seeFile(photo.markupPath, "thumb")
 })
 
-test("the marked copy has the photo's own size in pixels", async () => {
+test("the marked copy is a JPEG of the photo's own size in pixels", async () => {
   await startMarkup()
   camera.saved = []
   drawArrow()
   await saveMarkup()
-  expect(camera.saved[0]).toEqual({ width: 640, height: 480, compress: 0.8 })
+  expect(camera.saved[0]).toEqual({ width: 640, height: 480, format: "jpeg", compress: 0.8 })
 })
 
 test("each tool keeps its mark where it was drawn, in its colour", async () => {

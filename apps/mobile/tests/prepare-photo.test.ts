@@ -6,9 +6,9 @@ test("a camera's photo is kept at 2048, 800 and 320 px on its long edge", async 
   const photo = await preparePhoto(cachedPicture({ width: 3024, height: 4032 }))
   expect(photo).toMatchObject({ width: 1536, height: 2048 })
   expect(camera.saved).toEqual([
-    { width: 1536, height: 2048, compress: 0.8 },
-    { width: 600, height: 800, compress: 0.7 },
-    { width: 240, height: 320, compress: 0.7 },
+    { width: 1536, height: 2048, format: "jpeg", compress: 0.8 },
+    { width: 600, height: 800, format: "jpeg", compress: 0.7 },
+    { width: 240, height: 320, format: "jpeg", compress: 0.7 },
   ])
 })
 

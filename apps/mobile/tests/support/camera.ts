@@ -93,10 +93,10 @@ function held(object) {
 }
 
 function rendered(shape) {
-  async function saveAsync({ compress = 1, base64 }) {
+  async function saveAsync({ format, compress = 1, base64 }) {
     const { jpeg } = await globalThis.loadBackend()
     const bytes = camera.diskFull ? [] : await jpeg(shape.width, shape.height)
-    camera.saved.push({ ...shape, compress })
+    camera.saved.push({ ...shape, format, compress })
     const uri = cachedPicture(shape, new Uint8Array(bytes))
     return { ...shape, uri, base64: base64 ? bytes.toString("base64") : undefined }
   }
