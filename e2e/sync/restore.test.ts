@@ -4,7 +4,7 @@ import { cp, mkdtemp, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { promisify } from "node:util"
 import { expect, onTestFinished, test } from "vitest"
-import { newContractor, newItem } from "../../apps/backend/tests/support/changes"
+import { editOf, newContractor, newItem } from "../../apps/backend/tests/support/changes"
 import { openLink, sendLink } from "../../apps/backend/tests/support/contractor"
 import { serverForFile } from "../../apps/backend/tests/support/vitest"
 import { editItems } from "../../apps/mobile/store/item-actions"
@@ -87,6 +87,21 @@ test("a lost edit and an unsent one both arrive", async () => {
   expect((await onServer()).items).toMatchObject([
     { notes: "Sent, then lost", status: "accepted", priority: "high" },
   ])
+})
+
+test("a lost edit does not beat one made since the restore", async () => {
+  const { user, phone, projectId, itemId, onServer } = await syncedSite(server)
+  const restore = await backUp()
+  for (const notes of ["Lost", "Lost too"]) {
+    await editItems(phone.project(projectId), [itemId], { notes })
+    await phone.sync.records()
+  }
+
+  await restore()
+  await user.push(projectId, editOf({ type: "item", id: itemId }, { notes: "Since the restore" }))
+  await phone.sync.inBackground()
+
+  expect((await onServer()).items).toMatchObject([{ notes: "Since the restore" }])
 })
 
 test("a phone notices even after others have worked past its version", async () => {

@@ -1,6 +1,7 @@
 import { type Company, endpoints, hasCode } from "@fixvouch/api"
 import { useMutation } from "@tanstack/react-query"
 import { notify } from "@/lib/notify"
+import { rethrowIfCutOff } from "@/sync/cut-off"
 import { usePlan } from "./use-plan"
 import { requireSession, useSession } from "./use-session"
 
@@ -12,7 +13,7 @@ export function useMoveProject(projectId: string, onMoved: () => void) {
     async mutationFn(company: Company) {
       const { api, sync } = requireSession(session)
       // The company's plan is checked against all of the project, so unsent work goes up first.
-      await sync.records()
+      await sync.records().catch(rethrowIfCutOff)
       await api.call(endpoints.moveProject, { projectId, companyId: company.id })
       void sync.inBackground()
     },

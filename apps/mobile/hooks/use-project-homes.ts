@@ -1,10 +1,8 @@
-import { can, type Role } from "@fixvouch/domain"
-import type { Owner } from "@/store/new-rows"
+import { can } from "@fixvouch/domain"
+import type { Home } from "@/store/new-rows"
 import { useAccount } from "./use-session"
 
-export interface ProjectHome extends Owner {
-  /** The user's role there. */
-  role: Role
+export interface ProjectHome extends Home {
   name: string
   hint: string
 }

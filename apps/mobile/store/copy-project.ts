@@ -1,4 +1,3 @@
-import type { Role } from "@fixvouch/domain"
 import * as make from "./new-rows"
 import { withMarkup } from "./photo-actions"
 import { imageOf } from "./photo-folder"
@@ -6,6 +5,8 @@ import type { ProjectRef, RecordStore } from "./record-store"
 import type { PhotoRow, Row } from "./rows"
 import { type DevicePhoto, shownRecord } from "./shown"
 import type { ProjectSummary } from "./summary"
+
+type OnProgress = (photosDone: number, photos: number) => void
 
 /** The latest copy of a project that has not been deleted. */
 export function findCopy(summaries: ProjectSummary[], sourceId: string) {
@@ -22,14 +23,35 @@ export function findCopy(summaries: ProjectSummary[], sourceId: string) {
 export async function copyProject(
   source: ProjectRef,
   store: RecordStore,
-  owner: make.Owner & { role: Role },
-  onProgress?: (photosDone: number, photos: number) => void,
+  home: make.Home,
+  onProgress?: OnProgress,
 ): Promise<string> {
+  const copy = { store, id: store.newId() }
+  try {
+    const put = await copyRows(source, copy, home, onProgress)
+    await store.update(copy.id, () => ({
+      put,
+      summary: { role: home.role, copiedFrom: source.id },
+    }))
+    return copy.id
+  } catch (error) {
+    // The files copied so far would keep a full disk full.
+    await store.photos.removeProject(copy.id)
+    throw error
+  }
+}
+
+async function copyRows(
+  source: ProjectRef,
+  copy: ProjectRef,
+  owner: make.Owner,
+  onProgress?: OnProgress,
+) {
+  const { store } = copy
   const { project, contractors, items, drafts, photos } = await source.store.read(
     source.id,
     (rows) => ({ ...rows.lists(), project: shownRecord(rows.require("project", source.id)) }),
   )
-  const copy = { store, id: store.newId() }
   const newIds = new Map([...contractors, ...items, ...drafts].map(({ id }) => [id, store.newId()]))
   const newId = (id: string) => newIds.get(id) ?? store.newId()
   const contractorOf = ({ contractorId }: { contractorId: string | null }) => ({
@@ -59,10 +81,7 @@ export async function copyProject(
     if (row) rows.push(ofDraft ? { ...row, draft: true } : row)
     onProgress?.(index + 1, livePhotos.length)
   }
-
-  const summary = { role: owner.role, copiedFrom: source.id }
-  await store.update(copy.id, () => ({ put: rows, summary }))
-  return copy.id
+  return rows
 }
 
 /** A photo with no file here is left out, since it could never be more than a placeholder. */

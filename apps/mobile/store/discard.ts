@@ -1,4 +1,4 @@
-import { withEdit } from "./edits"
+import { withDeletion } from "./photo-actions"
 import type { ProjectRef } from "./record-store"
 import { isEditable, type PhotoRow, type Row } from "./rows"
 import { isDraft, unsentOf } from "./unsent"
@@ -20,8 +20,7 @@ export function withoutUnsent(rows: Row[]) {
 export function discardUnsent({ store, id }: ProjectRef, recordIds: string[]): Promise<void> {
   return store.update(id, (rows) => {
     const named = recordIds.flatMap((recordId) => rows.get(recordId) ?? [])
-    const deletedAt = store.now().toISOString()
-    const deleted = named.filter(isAwaitedPhoto).map((row) => withEdit(store, row, { deletedAt }))
+    const deleted = named.filter(isAwaitedPhoto).map((row) => withDeletion(store, row))
     const chosen = withoutUnsent(named.filter((row) => !isAwaitedPhoto(row)))
     const gone = new Set(chosen.remove)
     const orphans = rows.lists().photos.filter((photo) => gone.has(photo.itemId))

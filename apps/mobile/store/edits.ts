@@ -1,4 +1,4 @@
-import { type Edit, MAX_CHANGE_EDITS } from "@fixvouch/domain"
+import { type Edit, MAX_CHANGE_EDITS, type PhotoValues } from "@fixvouch/domain"
 import type { RecordStore } from "./record-store"
 import type { EditableRow } from "./rows"
 
@@ -25,6 +25,14 @@ export function withoutFields(edits: Edit<object>[], fields: string[]): Edit<obj
   return edits.map((edit) => {
     const left = Object.entries(edit.values).filter(([field]) => !fields.includes(field))
     return { ...edit, values: Object.fromEntries(left) }
+  })
+}
+
+/** Names the uploaded file of an unsent markup. With null, the markup waits for an upload. */
+export function withMarkupKey(edits: Edit<PhotoValues>[], remoteKey: string | null) {
+  return edits.map((edit): Edit<PhotoValues> => {
+    const { markup } = edit.values
+    return markup ? { ...edit, values: { markup: { ...markup, remoteKey } } } : edit
   })
 }
 

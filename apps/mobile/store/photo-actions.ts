@@ -38,9 +38,14 @@ export function deletePhoto({ store, id }: ProjectRef, photoId: string): Promise
     const row = rows.require("photo", photoId)
     // No server has to hear of these, and removing the row frees their files.
     if (row.draft || !store.synced) return { remove: [photoId] }
-    const unmarked: PhotoRow = { ...row, edits: withoutFields(row.edits, ["markup"]) }
-    return { put: [withEdit(store, unmarked, { deletedAt: store.now().toISOString() })] }
+    return { put: [withDeletion(store, row)] }
   })
+}
+
+/** An unsent markup goes too, or it would still wait for its upload. */
+export function withDeletion(store: RecordStore, row: PhotoRow): PhotoRow {
+  const unmarked: PhotoRow = { ...row, edits: withoutFields(row.edits, ["markup"]) }
+  return withEdit(store, unmarked, { deletedAt: store.now().toISOString() })
 }
 
 export async function saveMarkup(

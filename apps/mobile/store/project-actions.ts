@@ -4,23 +4,22 @@ import {
   type ProjectInput,
   projectInput,
   type ProjectValues,
-  type Role,
 } from "@fixvouch/domain"
 import { withoutUnsent } from "./discard"
 import { withChanges, withEdit } from "./edits"
-import { newContractorRow, newProjectRow, type Owner } from "./new-rows"
+import { type Home, newContractorRow, newProjectRow } from "./new-rows"
 import type { ProjectRef, RecordStore } from "./record-store"
 import { shownRecord } from "./shown"
 
-/** Returns the new project's id. `role` is the user's in the company, for a company's project. */
+/** Returns the new project's id. */
 export async function createProject(
   store: RecordStore,
-  owner: Owner & { role: Role },
+  home: Home,
   input: ProjectInput,
 ): Promise<string> {
   const id = store.newId()
-  const row = newProjectRow({ store, id }, owner, projectInput.parse(input))
-  await store.update(id, () => ({ put: [row], summary: { role: owner.role } }))
+  const row = newProjectRow({ store, id }, home, projectInput.parse(input))
+  await store.update(id, () => ({ put: [row], summary: { role: home.role } }))
   return id
 }
 

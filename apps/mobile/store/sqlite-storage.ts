@@ -8,20 +8,24 @@ export interface SqliteDatabase {
   withTransactionAsync(work: () => Promise<void>): Promise<void>
 }
 
+const SCHEMA = `
+  pragma journal_mode = wal;
+  create table if not exists summaries (id text primary key, json text not null);
+  create table if not exists records (
+    project_id text, id text, json text not null, primary key (project_id, id)
+  );
+  pragma user_version = ${STORAGE_FORMAT};
+`
+
+/** It writes only to a new database, so that the app also starts on a full disk. */
 export async function openSqliteStorage(db: SqliteDatabase): Promise<RecordStorage> {
   const [stored] = await db.getAllAsync<{ user_version: number }>("pragma user_version", [])
-  if (stored && stored.user_version > STORAGE_FORMAT) {
+  const format = stored?.user_version ?? 0
+  if (format > STORAGE_FORMAT) {
     throw new Error("This work was saved by a newer FixVouch. Update the app to open it.")
   }
-  await db.execAsync(`
-    pragma journal_mode = wal;
-    pragma synchronous = full;
-    create table if not exists summaries (id text primary key, json text not null);
-    create table if not exists records (
-      project_id text, id text, json text not null, primary key (project_id, id)
-    );
-    pragma user_version = ${STORAGE_FORMAT};
-  `)
+  if (format === 0) await db.execAsync(SCHEMA)
+  await db.execAsync("pragma synchronous = full")
 
   async function select(sql: string, values: string[]): Promise<Entry[]> {
     const rows = await db.getAllAsync<{ id: string; json: string }>(sql, values)

@@ -1,9 +1,10 @@
 // How the server's answers change the device's rows.
-import type { Refusal } from "@fixvouch/api"
+import type { Problem, Refusal } from "@fixvouch/api"
 import type { Change, ProjectRecords } from "@fixvouch/domain"
-import { withEdits, withoutFields } from "../store/edits"
+import { withEdits, withMarkupKey, withoutFields } from "../store/edits"
 import type { ProjectRows } from "../store/project-rows"
 import { type EditableRow, isEditable, type PhotoRow, type Row } from "../store/rows"
+import { changeOf } from "./outbox"
 
 /** Rows with the server's new copies, and the unsent edits still laid over them. */
 export function withRecords(rows: ProjectRows, records: ProjectRecords): Map<string, Row> {
@@ -38,12 +39,19 @@ export function withAnswers(
     if (!isEditable(row)) continue
 
     const refusal = problems.get(change.id)
-    if (!refusal) received.set(change.id, withoutEditsOf(row, change))
-    else if (refusal.code === "file_missing" && row.type === "photo") {
-      received.set(change.id, uploadAgain(row))
-    } else received.set(change.id, { ...row, refusal })
+    received.set(
+      change.id,
+      refusal ? withRefusal(row, change, refusal) : withoutEditsOf(row, change),
+    )
   }
   return [...received.values()]
+}
+
+/** An edit made since the push may be the remedy, so it gets a try of its own. */
+function withRefusal(row: EditableRow, pushed: Change, refusal: Problem): EditableRow {
+  if (refusal.code === "file_missing" && row.type === "photo") return uploadAgain(row)
+  const isAsPushed = changeOf(row).edits.at(-1)?.id === pushed.edits.at(-1)?.id
+  return isAsPushed ? { ...row, refusal } : row
 }
 
 function withoutEditsOf<R extends EditableRow>(row: R, change: Change): R {
@@ -53,9 +61,5 @@ function withoutEditsOf<R extends EditableRow>(row: R, change: Change): R {
 
 /** The server no longer has the uploads that the edits name. Without their keys, they go up again. */
 function uploadAgain(row: PhotoRow): PhotoRow {
-  const edits = row.edits.map((edit) => {
-    const { markup } = edit.values
-    return markup ? { ...edit, values: { markup: { ...markup, remoteKey: null } } } : edit
-  })
-  return withEdits(row, withoutFields(edits, ["remoteKey"]))
+  return withEdits(row, withoutFields(withMarkupKey(row.edits, null), ["remoteKey"]))
 }

@@ -1,5 +1,6 @@
 import type { Problem } from "@fixvouch/api"
 import { copyProject } from "../store/copy-project"
+import { withEdit } from "../store/edits"
 import type { ProjectRef, RecordStore } from "../store/record-store"
 import { isEditable } from "../store/rows"
 import { holdsUnsentWork } from "../store/summary"
@@ -21,7 +22,8 @@ export async function leaveProject({ store, id }: ProjectRef): Promise<void> {
     const others = rows.all().filter((row) => !hers.has(row.record.id) && !isDraft(row))
     const refused = unsent.map((record) => rows.get(record.id)).filter(isEditable)
     return {
-      put: refused.map((row) => ({ ...row, refusal })),
+      // Only the answer to an edit lifts a refusal, and a photo that waits for its upload has none.
+      put: refused.map((row) => ({ ...withEdit(store, row, {}), refusal })),
       remove: others.map((row) => row.record.id),
       summary: { removed: true, role: "viewer", people: {}, cursor: undefined, keep: undefined },
     }

@@ -41,7 +41,8 @@ function isNew(row: EditableRow): boolean {
   return row.record.version === 0
 }
 
-function changeOf(row: EditableRow): Change {
+/** A markup stays behind until its file is uploaded. */
+export function changeOf(row: EditableRow): Change {
   const { type, record, edits } = row
   const { id } = record
   const ifNew = <Fixed>(fixed: Fixed) => (isNew(row) ? fixed : undefined)

@@ -1,10 +1,10 @@
 import { type Account, type Api, hasCode } from "@fixvouch/api"
 import { PHOTO_SIZES, type PhotoSize } from "@fixvouch/domain"
-import pLimit from "p-limit"
 import { createStore } from "zustand/vanilla"
 import { type ImageRef, imageOf, logoOf, LOGOS, picturesOf } from "../store/photo-folder"
 import type { RecordStore } from "../store/record-store"
 import type { ProjectSummary } from "../store/summary"
+import { workThrough } from "./work-through"
 
 const AT_ONCE = 3
 
@@ -51,13 +51,16 @@ export class PhotoDownloads {
   }
 
   /** Fetches what each project is set to keep. */
-  async run(): Promise<void> {
-    for (const summary of this.store.summaries()) {
-      const state = `${summary.keep} ${summary.cursor}`
-      if (!summary.keep || this.complete.get(summary.project.id) === state) continue
-      await this.fetchAll(summary.project.id, await this.findMissing(summary))
-      this.complete.set(summary.project.id, state)
-    }
+  run(): Promise<void> {
+    for (const id of this.complete.keys()) if (!this.store.summary(id)) this.complete.delete(id)
+    return workThrough(this.store.summaries(), async (summary) => {
+      const { project, keep, cursor } = summary
+      const state = `${keep} ${cursor}`
+      if (keep && this.complete.get(project.id) !== state) {
+        await this.fetchAll(project.id, await this.findMissing(summary))
+      }
+      this.complete.set(project.id, state)
+    })
   }
 
   private async download(projectId: string, remoteKey: string, size: PhotoSize) {
@@ -92,17 +95,17 @@ export class PhotoDownloads {
   }
 
   private async fetchAll(projectId: string, wanted: Wanted[]): Promise<void> {
-    const inTurn = pLimit(AT_ONCE)
     let done = 0
-    let over = false
+    const fetchOne = async ({ image, size }: Wanted) => {
+      if (this.signal.aborted) return
+      await this.fetch(image, size)
+      this.progress.setState({ projectId, done: ++done, total: wanted.length })
+    }
+    // Only a fault of the server's can be one photo's alone. A full disk would fail them all.
+    const hopeless = (error: unknown): boolean => !hasCode(error, "internal")
     try {
-      await inTurn.map(wanted, async ({ image, size }) => {
-        if (over || this.signal.aborted) return
-        await this.fetch(image, size)
-        if (!over) this.progress.setState({ projectId, done: ++done, total: wanted.length })
-      })
+      await workThrough(wanted, fetchOne, { atOnce: AT_ONCE, hopeless })
     } finally {
-      over = true
       this.progress.setState(null)
     }
   }

@@ -1,13 +1,19 @@
-import { type Api, ApiError, hasCode } from "@fixvouch/api"
-import pLimit from "p-limit"
-import { withEdit } from "../store/edits"
+import { type Api, ApiError } from "@fixvouch/api"
+import { withEdit, withMarkupKey } from "../store/edits"
 import type { RecordStore } from "../store/record-store"
 import type { PhotoRow } from "../store/rows"
 import { nextUpload } from "../store/shown"
+import { isCutOff, rethrowIfCutOff } from "./cut-off"
+import { workThrough } from "./work-through"
 
 const AT_ONCE = 3
 const FIRST_WAIT_MS = 5000
 const LONGEST_WAIT_MS = 10 * 60_000
+
+interface Due {
+  projectId: string
+  photoId: string
+}
 
 /** Photo files travel after their records. What is left to do is read from the store each time. */
 export class PhotoUploads {
@@ -19,36 +25,32 @@ export class PhotoUploads {
     private readonly signal: AbortSignal,
   ) {}
 
-  /** For a manual retry, or when the signal is back. */
+  /** For a manual retry. */
   forgetBackoff(): void {
     this.failures.clear()
   }
 
-  /** Uploads what is due, and returns how many files went. It stops early when offline. */
+  /** Uploads what is due, and returns how many files went. It stops early when cut off. */
   async run(): Promise<number> {
-    const inTurn = pLimit(AT_ONCE)
     let sent = 0
-    let offline = false
-    const uploads = (await this.findDue()).map(({ projectId, photoId }) =>
-      inTurn(async () => {
-        try {
-          while (!offline && !this.signal.aborted && (await this.sendFile(projectId, photoId)))
-            sent++
-        } catch (error) {
-          offline ||= hasCode(error, "offline", "signed_out", "account_deleted")
-          await this.noteFailure(projectId, photoId, error)
-        }
-      }),
-    )
-    // No upload may still be under way when the next run starts.
-    await Promise.allSettled(uploads)
-    await Promise.all(uploads)
+    const upload = async ({ projectId, photoId }: Due) => {
+      try {
+        while (!this.signal.aborted && (await this.sendFile(projectId, photoId))) sent++
+      } catch (error) {
+        await this.noteFailure(projectId, photoId, error)
+        rethrowIfCutOff(error)
+      }
+    }
+    const due = await this.findDue()
+    await workThrough(due, upload, { atOnce: AT_ONCE }).catch((error: unknown) => {
+      if (!isCutOff(error)) throw error
+    })
     return sent
   }
 
   private async findDue() {
     const now = this.store.now().getTime()
-    const due: { projectId: string; photoId: string }[] = []
+    const due: Due[] = []
     for (const { project, unsent } of this.store.summaries()) {
       if (unsent.waiting + unsent.failed === 0) continue
       for (const { id, type } of await this.store.read(project.id, (rows) => rows.lists().unsent)) {
@@ -81,11 +83,7 @@ export class PhotoUploads {
     if (path !== row.markupPath) return row // It was drawn again meanwhile.
 
     // The waiting edit gets its key and keeps its time, so a slow upload cannot win a merge.
-    const edits = row.edits.map((edit) => {
-      const { markup } = edit.values
-      return markup ? { ...edit, values: { markup: { ...markup, remoteKey } } } : edit
-    })
-    return { ...row, edits, markupKey: remoteKey }
+    return { ...row, edits: withMarkupKey(row.edits, remoteKey), markupKey: remoteKey }
   }
 
   private async noteFailure(projectId: string, photoId: string, error: unknown): Promise<void> {

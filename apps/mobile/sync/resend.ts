@@ -113,7 +113,7 @@ function withFiles({ store, id }: Resend, row: PhotoRow, local: PhotoRow, lostAt
   return withMarkup(store, withPaths, photo.markup.marks, path, +lostAt)
 }
 
-/** The versions that these edits had seen are gone with the backup. */
+/** None of these edits was made in sight of what the server has now, so only their times count. */
 function followedBy<R extends EditableRow>(row: R, unsent: Edit<object>[]): R {
-  return { ...row, edits: [...row.edits, ...unsent.map((edit) => ({ ...edit, seen: 0 }))] }
+  return { ...row, edits: [...row.edits, ...unsent].map((edit) => ({ ...edit, seen: 0 })) }
 }

@@ -1,7 +1,7 @@
 // A link shows what the server has, so the items' unsent work goes up before they are put on one.
-import { hasCode } from "@fixvouch/api"
 import type { ProjectRef } from "../store/record-store"
 import type { DevicePhoto } from "../store/shown"
+import { rethrowIfCutOff } from "./cut-off"
 import type { Sync } from "./sync"
 
 /** Rejects, naming the item, if the server still lacks something that its text should say. */
@@ -36,9 +36,4 @@ export async function sendItemPhotos(sync: Sync, project: ProjectRef, itemIds: S
   await Promise.race([sync.sendAll(), uploaded.then(sync.records)])
     .catch(rethrowIfCutOff)
     .finally(stopWatching)
-}
-
-/** A round also fails for a fault in another project, which must not hold up this one. */
-export function rethrowIfCutOff(error: unknown): void {
-  if (hasCode(error, "offline", "signed_out", "account_deleted")) throw error
 }

@@ -2,15 +2,16 @@ import { type Account, type Api, ApiError, endpoints, type Problem } from "@fixv
 import { OFFLINE_MESSAGE } from "@fixvouch/domain"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { RecordStore } from "../store/record-store"
+import { rethrowIfCutOff } from "./cut-off"
 import { oneAtATime } from "./one-at-a-time"
 import { PhotoDownloads } from "./photo-downloads"
 import { PhotoUploads } from "./photo-uploads"
 import { syncProject } from "./sync-project"
+import { workThrough } from "./work-through"
 
 export interface SyncState {
   /** As the server last described it. */
   account: Account
-  running: boolean
   /** Why the last round failed: `offline`, `signed_out`, or something else. */
   problem: Problem | null
   lastSyncedAt: string | null
@@ -38,7 +39,6 @@ export class Sync {
   ) {
     this.state = createStore<SyncState>(() => ({
       account,
-      running: false,
       problem: null,
       lastSyncedAt: null,
     }))
@@ -50,7 +50,7 @@ export class Sync {
   async sendAll(): Promise<void> {
     this.uploads.forgetBackoff()
     this.lastTried.clear()
-    await this.records()
+    await this.records().catch(rethrowIfCutOff)
     await this.upload()
     // Even if this run sent no file, one that was under way may have.
     await this.records()
@@ -59,10 +59,10 @@ export class Sync {
   /** Sends what is due and fetches the photos to keep. A failure shows in `state` only. */
   async inBackground(): Promise<void> {
     try {
-      await this.records()
+      await this.records().catch(rethrowIfCutOff)
       // The second round tells the server which record each uploaded file belongs to.
-      if ((await this.upload()) > 0) await this.records()
-      await this.downloads.fetchLogos(this.state.getState().account)
+      if ((await this.upload()) > 0) await this.records().catch(rethrowIfCutOff)
+      await this.downloads.fetchLogos(this.state.getState().account).catch(rethrowIfCutOff)
       await this.download()
     } catch (error) {
       this.state.setState({ problem: problemOf(error) })
@@ -82,15 +82,12 @@ export class Sync {
 
   private async round(): Promise<void> {
     if (this.stopper.signal.aborted) throw new ApiError("offline", OFFLINE_MESSAGE)
-    this.state.setState({ running: true })
     try {
       await this.syncProjects()
       this.state.setState({ problem: null, lastSyncedAt: this.store.now().toISOString() })
     } catch (error) {
       this.state.setState({ problem: problemOf(error) })
       throw error
-    } finally {
-      this.state.setState({ running: false })
     }
   }
 
@@ -101,23 +98,17 @@ export class Sync {
     const listings = new Map(projects.map((listing) => [listing.project.id, listing]))
     const local = store.summaries().map(({ project }) => project)
 
-    const failures: unknown[] = []
-    for (const id of new Set([...local.map((project) => project.id), ...listings.keys()])) {
+    const ids = new Set([...local.map((project) => project.id), ...listings.keys()])
+    await workThrough([...ids], async (id) => {
       const listing = listings.get(id)
       const circumstances = JSON.stringify([listing?.cursor, listing?.role, account])
       const retryRefused = this.lastTried.get(id) !== circumstances
-      try {
-        await syncProject({ store, id }, { api, listing, retryRefused, clockAheadMs })
-        this.lastTried.set(id, circumstances)
-      } catch (error) {
-        // One project's fault must not hold up the others, but without a connection none can go.
-        if (problemOf(error).code === "offline") throw error
-        failures.push(error)
-      }
+      await syncProject({ store, id }, { api, listing, retryRefused, clockAheadMs })
+      this.lastTried.set(id, circumstances)
       await store.release(id)
-    }
-    if (failures.length > 0) throw failures[0]
+    })
 
+    // A project that was created or deleted in this round changes what the plan has room for.
     const usageHasChanged = local.some(({ id, version, deletedAt }) => {
       const now = store.summary(id)?.project
       return deletedAt ? !now : version === 0 && now?.version !== 0
@@ -129,6 +120,8 @@ export class Sync {
   async readOverview() {
     const known = this.state.getState().account
     const overview = await this.api.call(endpoints.getOverview, {})
+    // A phone restored from its own backup can have an earlier user's work beside today's token.
+    if (overview.account.id !== known.id) throw new ApiError("signed_out", "Sign in to carry on.")
     // An account that was set meanwhile, as after a purchase, may be the newer of the two.
     if (this.state.getState().account === known) this.setAccount(overview.account)
     return overview

@@ -3,6 +3,7 @@ import { type Account, createApi } from "@fixvouch/api"
 import type { ItemInput } from "@fixvouch/domain"
 import { jpeg } from "../../../apps/backend/tests/support/images"
 import { finishDraft, saveDraft } from "../../../apps/mobile/store/item-actions"
+import type { Home } from "../../../apps/mobile/store/new-rows"
 import { addPhoto, saveMarkup } from "../../../apps/mobile/store/photo-actions"
 import { createProject } from "../../../apps/mobile/store/project-actions"
 import { RecordStore } from "../../../apps/mobile/store/record-store"
@@ -66,8 +67,7 @@ export async function startPhone({ url, token, account, now }: PhoneOptions, dis
       Object.assign(phone, await launch())
     },
 
-    createProject() {
-      const owner = { ownerType: "user", ownerId: account.id, role: "owner" } as const
+    createProject(owner: Home = { ownerType: "user", ownerId: account.id, role: "owner" }) {
       return createProject(phone.store, owner, { name: "Harbour View", siteDescription: null })
     },
 

@@ -17,13 +17,18 @@ export const replyLost: Weather = async (deliver) => {
 
 export const sentTwice: Weather = async (deliver) => (await Promise.all([deliver(), deliver()]))[0]
 
-export const wifiLoginPage: Weather = async (_deliver, config) => ({
-  config,
-  status: 200,
-  statusText: "OK",
-  headers: {},
-  data: "<!doctype html><title>Welcome to the site Wi-Fi</title>",
+export const wifiLoginPage = answering(
+  200,
+  "<!doctype html><title>Welcome to the site Wi-Fi</title>",
+)
+
+export const serverFault = answering(500, {
+  error: { code: "internal", message: "It went wrong." },
 })
+
+function answering(status: number, data: unknown): Weather {
+  return async (_deliver, config) => ({ config, status, statusText: "", headers: {}, data })
+}
 
 /** Bad weather for the requests whose address has `part` in it. */
 export function onlyFor(part: string, weather: Weather): Weather {

@@ -1,3 +1,5 @@
+import { newItem } from "../../../apps/backend/tests/support/changes"
+import { createCompany } from "../../../apps/backend/tests/support/companies"
 import type { TestServer } from "../../../apps/backend/tests/support/test-server"
 import { signIn, type TestUser } from "../../../apps/backend/tests/support/users"
 import { startPhone } from "./phone"
@@ -17,4 +19,15 @@ export async function syncedSite(server: TestServer) {
   await phone.sync.sendAll()
   const onServer = async () => (await user.pull(projectId)).records
   return { user, phone, projectId, itemId, onServer }
+}
+
+/** A company's project with one item, on a manager's phone. */
+export async function companySite(server: TestServer) {
+  const admin = await signIn(server)
+  const company = await createCompany(server, admin)
+  const manager = await company.add("manager")
+  const projectId = await company.createProject(newItem(1, { description: "A colleague's item" }))
+  const phone = await phoneOf(server, manager)
+  await phone.sync.sendAll()
+  return { admin, company, manager, phone, projectId }
 }
