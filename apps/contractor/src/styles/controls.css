@@ -158,6 +158,7 @@ label.button:focus-within {
     margin: 0 auto;
     padding: 14px 16px;
     border-radius: 10px;
+    box-shadow: 0 0 0 4px var(--color-background);
     background: var(--color-primary);
     color: var(--color-primary-foreground);
     font-weight: 500;
