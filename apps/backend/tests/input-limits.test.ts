@@ -1,7 +1,10 @@
 import { randomBytes } from "node:crypto"
 import { once } from "node:events"
 import { request } from "node:http"
+import { connect } from "node:net"
+import { text } from "node:stream/consumers"
 import { json } from "node:stream/consumers"
+import { promisify } from "node:util"
 import { gzipSync } from "node:zlib"
 import { endpoints } from "@fixvouch/api"
 import { expect, test } from "vitest"
@@ -58,6 +61,17 @@ test("a small gzip that unpacks past the limit is refused", async () => {
   const headers = { "Content-Type": "application/gzip" }
   const message = await refusalOf(pushPath, headers, (post) => post.end(packed))
   expect(message).toBe("That is too large. The limit is 4 MB.")
+})
+
+// A proxy sends like this, and takes a server that hangs up on it for dead.
+test("a caller that sends everything first and keeps no connection gets its refusal", async () => {
+  const body = Buffer.alloc(20 * 1024 * 1024)
+  const socket = connect(Number(server.variables.PORT), "127.0.0.1").on("error", () => {})
+  const headers = ["Host: fixvouch", "Connection: close", `Content-Length: ${body.length}`]
+  socket.write(["POST /api/media HTTP/1.1", ...headers, "", ""].join("\r\n"))
+  await promisify(socket.write).call(socket, body)
+
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 400/)
 })
 
 test("a push of 3 MB is taken", async () => {
