@@ -24,4 +24,3 @@ export const markupSchema = z.object({
   /** Null only on a device, until the flattened file is uploaded. */
   remoteKey: z.guid().nullable(),
 })
-export type Markup = z.infer<typeof markupSchema>

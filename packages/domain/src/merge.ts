@@ -21,7 +21,7 @@ export interface Logged<T> {
 }
 
 /** One write to a project: its version, and the server's time. */
-export interface Write {
+interface Write {
   version: number
   now: number
 }
