@@ -86,7 +86,7 @@ test("Tomorrow moves on for an editor that was left open overnight", async () =>
   let now = new Date(2027, 2, 10, 17)
   await startEditing({ now: () => now })
   now = new Date(2027, 2, 11, 8)
-  act(() => AppState.addEventListener.mock.lastCall[1]("active"))
+  await act(async () => AppState.addEventListener.mock.lastCall[1]("active"))
 
   await press("Tomorrow")
 
