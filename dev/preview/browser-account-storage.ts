@@ -4,15 +4,15 @@ import type { Entry } from "@/store/record-storage"
 
 const SUMMARIES = "summaries"
 
-const storeOf = (userId: string) => createStore(`account-${userId}`, "records")
+const storeOf = (area: string) => createStore(`account-${area}`, "records")
 
 /** Every key `[group, id]`. An array sorts after any text. */
 const allOf = (group: string) => IDBKeyRange.bound([group], [group, []])
 
 /** An account's database, in IndexedDB. */
 export const browserAccountStorage: Services["accountStorage"] = {
-  async open(userId) {
-    const transact = storeOf(userId)
+  async open(area) {
+    const transact = storeOf(area)
     const load = (group: string) =>
       transact("readonly", (store) => promisifyRequest<Entry[]>(store.getAll(allOf(group))))
     const write = (work: (store: IDBObjectStore) => void) =>
@@ -38,5 +38,5 @@ export const browserAccountStorage: Services["accountStorage"] = {
     }
   },
 
-  erase: (userId) => clear(storeOf(userId)),
+  erase: (area) => clear(storeOf(area)),
 }

@@ -1,8 +1,6 @@
 import { endpoints } from "@fixvouch/api"
 import { expect, test } from "vitest"
-import { editOf, newItem, newItems } from "../../apps/backend/tests/support/changes"
-import { createCompany } from "../../apps/backend/tests/support/companies"
-import { signIn } from "../../apps/backend/tests/support/users"
+import { editOf, newItems } from "../../apps/backend/tests/support/changes"
 import { serverForFile } from "../../apps/backend/tests/support/vitest"
 import { discardUnsent } from "../../apps/mobile/store/discard"
 import { editItems, saveDraft } from "../../apps/mobile/store/item-actions"
@@ -12,15 +10,6 @@ import { phoneOf, syncedSite } from "./support/site"
 
 const server = await serverForFile()
 const deleted = () => ({ deletedAt: new Date().toISOString() })
-
-async function companySite() {
-  const company = await createCompany(server, await signIn(server))
-  const manager = await company.add("manager")
-  const projectId = await company.createProject(newItem(1, { description: "A colleague's item" }))
-  const phone = await phoneOf(server, manager)
-  await phone.sync.sendAll()
-  return { company, manager, phone, projectId }
-}
 
 test("an edit made on Monday and sent on Wednesday reaches a phone that synced on Tuesday", async () => {
   const { user, phone, projectId, itemId } = await syncedSite(server)
@@ -125,44 +114,6 @@ test("discarding a refused edit shows the server's copy again", async () => {
   await phone.sync.records()
   await discardUnsent(phone.project(projectId), [itemId])
   expect(await phone.lists(projectId)).toMatchObject({ items: [{ notes: null }], unsent: [] })
-})
-
-test("work made before becoming a viewer stays on the phone, refused", async () => {
-  const { company, manager, phone, projectId } = await companySite()
-  await phone.addItem(projectId)
-  await company.setRole(manager, "viewer")
-  await phone.sync.records()
-  expect(phone.store.summary(projectId)).toMatchObject({ role: "viewer", unsent: { refused: 1 } })
-})
-
-test("a project leaves a removed member's phone", async () => {
-  const { company, manager, phone } = await companySite()
-  await company.remove(manager)
-  await phone.sync.records()
-  expect(phone.store.summaries()).toEqual([])
-})
-
-test("a removed member keeps her own unsent work, and nobody else's", async () => {
-  const { company, manager, phone, projectId } = await companySite()
-  await phone.addPhoto(projectId, await phone.addItem(projectId, { description: "Mine" }))
-  await company.remove(manager)
-  await phone.sync.records()
-  expect((await phone.lists(projectId)).items).toMatchObject([{ description: "Mine" }])
-  expect(phone.disk.files.size).toBe(3)
-})
-
-test("a member who is invited back sends the work that she kept", async () => {
-  const { company, manager, phone, projectId } = await companySite()
-  await phone.addItem(projectId)
-  await company.remove(manager)
-  await phone.sync.records()
-  await company.add("manager", manager)
-  await phone.sync.records()
-  expect(phone.store.summary(projectId)).toMatchObject({
-    removed: undefined,
-    counts: { open: 2 },
-    unsent: { waiting: 0, refused: 0 },
-  })
 })
 
 test("a deleted project leaves the phone with its photos", async () => {

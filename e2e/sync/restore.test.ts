@@ -1,9 +1,5 @@
-// Backs up and restores with the commands of docs/running.md.
-import { execFile } from "node:child_process"
-import { cp, mkdtemp, rm } from "node:fs/promises"
-import { tmpdir } from "node:os"
-import { promisify } from "node:util"
-import { expect, onTestFinished, test } from "vitest"
+import { expect, test } from "vitest"
+import { backUp } from "../../apps/backend/tests/support/backup"
 import { editOf, newContractor, newItem } from "../../apps/backend/tests/support/changes"
 import { openLink, sendLink } from "../../apps/backend/tests/support/contractor"
 import { serverForFile } from "../../apps/backend/tests/support/vitest"
@@ -12,34 +8,10 @@ import { keepPhotos } from "../../apps/mobile/store/project-actions"
 import { phoneOf, syncedSite } from "./support/site"
 
 const server = await serverForFile()
-const run = promisify(execFile)
-const { DATABASE_URL, MEDIA_DIR } = server.variables
-
-/** Returns a function that puts the server back to this moment. */
-async function backUp() {
-  const folder = await mkdtemp(`${tmpdir()}/fixvouch-backup-`)
-  onTestFinished(() => rm(folder, { recursive: true }))
-  await run("pg_dump", ["--format=custom", `--file=${folder}/dump`, DATABASE_URL])
-  await cp(MEDIA_DIR, `${folder}/media`, { recursive: true })
-  server.moveClock({ hours: 8 })
-
-  return async () => {
-    server.moveClock({ hours: 8 })
-    await run("pg_restore", [
-      "--clean",
-      "--if-exists",
-      "--single-transaction",
-      `--dbname=${DATABASE_URL}`,
-      `${folder}/dump`,
-    ])
-    await rm(MEDIA_DIR, { recursive: true })
-    await cp(`${folder}/media`, MEDIA_DIR, { recursive: true })
-  }
-}
 
 test("a phone sends again the item, photo and markup that the backup lacks", async () => {
   const { user, phone, projectId, onServer } = await syncedSite(server)
-  const restore = await backUp()
+  const restore = await backUp(server)
   const itemId = await phone.addItem(projectId, { description: "Found this morning" })
   await phone.markUp(projectId, await phone.addPhoto(projectId, itemId), "Here")
   await phone.sync.sendAll()
@@ -59,7 +31,7 @@ test("a phone sends again the item, photo and markup that the backup lacks", asy
 
 test("a phone sends again a whole project that the backup lacks", async () => {
   const { user, phone } = await syncedSite(server)
-  const restore = await backUp()
+  const restore = await backUp(server)
   const projectId = await phone.createProject()
   await phone.addPhoto(projectId, await phone.addItem(projectId))
   await phone.sync.sendAll()
@@ -76,7 +48,7 @@ test("a phone sends again a whole project that the backup lacks", async () => {
 
 test("a lost edit and an unsent one both arrive", async () => {
   const { phone, projectId, itemId, onServer } = await syncedSite(server)
-  const restore = await backUp()
+  const restore = await backUp(server)
   await editItems(phone.project(projectId), [itemId], { notes: "Sent, then lost", closed: true })
   await phone.sync.sendAll()
   await editItems(phone.project(projectId), [itemId], { priority: "high" })
@@ -91,7 +63,7 @@ test("a lost edit and an unsent one both arrive", async () => {
 
 test("a lost edit does not beat one made since the restore", async () => {
   const { user, phone, projectId, itemId, onServer } = await syncedSite(server)
-  const restore = await backUp()
+  const restore = await backUp(server)
   for (const notes of ["Lost", "Lost too"]) {
     await editItems(phone.project(projectId), [itemId], { notes })
     await phone.sync.records()
@@ -106,7 +78,7 @@ test("a lost edit does not beat one made since the restore", async () => {
 
 test("a phone notices even after others have worked past its version", async () => {
   const { user, phone, projectId, onServer } = await syncedSite(server)
-  const restore = await backUp()
+  const restore = await backUp(server)
   await phone.addItem(projectId)
   await phone.sync.sendAll()
 
@@ -121,7 +93,7 @@ test("a phone notices even after others have worked past its version", async () 
 test("two phones that both hold a lost item make one item, with its photo", async () => {
   const { user, phone, projectId, onServer } = await syncedSite(server)
   const tablet = await phoneOf(server, user)
-  const restore = await backUp()
+  const restore = await backUp(server)
   await phone.addPhoto(projectId, await phone.addItem(projectId))
   await phone.sync.sendAll()
   await tablet.sync.sendAll()
@@ -138,7 +110,7 @@ test("two phones that both hold a lost item make one item, with its photo", asyn
 
 test("a contractor's photo that a phone kept outlives its lost submission", async () => {
   const { user, phone, projectId, itemId, onServer } = await syncedSite(server)
-  const restore = await backUp()
+  const restore = await backUp(server)
   const contractor = newContractor()
   await user.push(projectId, contractor)
   const browser = await openLink(

@@ -322,6 +322,18 @@ create table jobs (
   due_at timestamptz not null
 );
 
+-- Phones send again what a restore from a backup has lost. This tells them what was deleted instead.
+create table purged_ids (id_hash bytea primary key);
+
+create function note_purge() returns trigger language plpgsql as $$
+begin
+  insert into purged_ids values (sha256(uuid_send(old.id))) on conflict do nothing;
+  return null;
+end $$;
+create trigger note_purge after delete on users for each row execute function note_purge();
+create trigger note_purge after delete on companies for each row execute function note_purge();
+create trigger note_purge after delete on projects for each row execute function note_purge();
+
 -- Views
 
 create view project_roles as

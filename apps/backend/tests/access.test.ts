@@ -32,6 +32,7 @@ PUT /invitations/:id/answer                | 401 404 ok  404 404 404 404 401 401
 PUT /projects/:id/company                  | 401 403 403 403 ok  403 403 401 401 401 401 401 401
 
                                            | ANO STR INV VIE MAN ADM REM DEL LIV LOC EXP REV OTH
+GET /projects/:id/absence                  | 401 ok  ok  ok  ok  ok  ok  401 401 401 401 401 401
 GET /projects/:id/records                  | 401 403 403 ok  ok  ok  403 401 401 401 401 401 401
 POST /projects/:id/exports                 | 401 403 403 ok  ok  ok  403 401 401 401 401 401 401
 GET /projects/:id/links                    | 401 403 403 ok  ok  ok  403 401 401 401 401 401 401

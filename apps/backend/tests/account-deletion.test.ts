@@ -134,6 +134,8 @@ test("two days later, no row or file of the account is left", async () => {
   expect(await storedFiles(ownServer)).toEqual([])
   expect(await storedRows(ownServer)).toEqual([
     { table: "sessions", tokenHash: expect.any(String), userId: null, expiresAt: null },
+    // Of the user, the company and the two projects.
+    ...Array(4).fill({ table: "purged_ids", idHash: expect.any(Buffer) }),
   ])
 })
 
@@ -171,7 +173,7 @@ async function storedFiles({ context }) {
 async function storedRows({ context: { db } }) {
   const tables = await db.query(
     `select tablename as name from pg_tables
-     where schemaname = 'public' and tablename not in ('migrations', 'jobs')`,
+     where schemaname = 'public' and tablename not in ('migrations', 'jobs') order by name desc`,
   )
   const rows = tables.map(({ name }) => db.query(`select '${name}' as "table", * from ${name}`))
   return (await Promise.all(rows)).flat()

@@ -2,7 +2,7 @@ import type { PlanLimit } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
 import { hasProjectRoom, isUnlimited } from "@/lib/plan-room"
 import type { PendingAction } from "@/navigation/pending-action"
-import type { Owner } from "@/store/new-rows"
+import type { Owner } from "@/store/owner"
 import { useProjectSummaries } from "./use-project-summaries"
 import { useAccount } from "./use-session"
 

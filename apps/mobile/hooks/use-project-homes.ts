@@ -1,5 +1,5 @@
 import { can } from "@fixvouch/domain"
-import type { Home } from "@/store/new-rows"
+import type { Home } from "@/store/owner"
 import { useAccount } from "./use-session"
 
 export interface ProjectHome extends Home {

@@ -1,6 +1,6 @@
 import type { Account } from "@fixvouch/api"
 import { FREE_PLAN, photosByItem, type PlanLimit, roomLeft } from "@fixvouch/domain"
-import type { Owner } from "@/store/new-rows"
+import type { Owner } from "@/store/owner"
 import type { ProjectLists } from "@/store/project-rows"
 import type { ProjectSummary } from "@/store/summary"
 

@@ -2,7 +2,7 @@ import type { Link } from "@fixvouch/api"
 import type { LinkChoices, Photo, PlanLimit, ProjectInput } from "@fixvouch/domain"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 import type { Carried } from "@/store/draft-actions"
-import type { Owner } from "@/store/new-rows"
+import type { Owner } from "@/store/owner"
 import type { PendingAction } from "./pending-action"
 
 export interface CaptureParams {

@@ -20,7 +20,7 @@ import { useProjectTab } from "@/hooks/use-project-tab"
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh"
 import { PROJECT_TABS } from "@/lib/project-tabs"
 import type { ScreenProps } from "@/navigation/routes"
-import type { Owner } from "@/store/new-rows"
+import type { Owner } from "@/store/owner"
 
 export function ProjectsScreen({ navigation }: ScreenProps<"Projects">) {
   const { tab, setTab, summaries } = useProjectTab()

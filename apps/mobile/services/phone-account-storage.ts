@@ -2,21 +2,25 @@ import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from "exp
 import { openSqliteStorage } from "../store/sqlite-storage"
 import type { Services } from "./services"
 
-const fileOf = (userId: string) => `account-${userId}.db`
+const fileOf = (area: string) => `account-${area}.db`
 
 export function phoneAccountStorage(): Services["accountStorage"] {
   const databases = new Map<string, SQLiteDatabase>()
-  return {
-    async open(userId) {
-      const database = databases.get(userId) ?? (await openDatabaseAsync(fileOf(userId)))
-      databases.set(userId, database)
-      return openSqliteStorage(database)
-    },
 
-    async erase(userId) {
-      await databases.get(userId)?.closeAsync()
-      databases.delete(userId)
-      await deleteDatabaseAsync(fileOf(userId))
+  async function connect(area: string) {
+    const database = databases.get(area) ?? (await openDatabaseAsync(fileOf(area)))
+    databases.set(area, database)
+    return database
+  }
+
+  return {
+    open: async (area) => openSqliteStorage(await connect(area)),
+
+    async erase(area) {
+      // Deleting fails for a database that is open, and for one that does not exist.
+      await (await connect(area)).closeAsync()
+      databases.delete(area)
+      await deleteDatabaseAsync(fileOf(area))
     },
   }
 }

@@ -19,8 +19,8 @@ export interface Services {
   removeCached: (uri: string) => void
   /** A database for each account, so that two people on one phone never see each other's work. */
   accountStorage: {
-    open(userId: string): Promise<RecordStorage>
-    erase(userId: string): Promise<void>
+    open(area: string): Promise<RecordStorage>
+    erase(area: string): Promise<void>
   }
   sessionToken: {
     load(): Promise<string | null>

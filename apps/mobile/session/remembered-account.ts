@@ -7,7 +7,7 @@ import { STORAGE_FORMAT } from "../store/record-storage"
 const KEY = `account/v${STORAGE_FORMAT}`
 
 export async function recallAccount(): Promise<Account | undefined> {
-  return accountSchema.safeParse(parseJson((await AsyncStorage.getItem(KEY)) ?? "")).data
+  return accountSchema.safeParse(parseJson(await AsyncStorage.getItem(KEY))).data
 }
 
 export function rememberAccount(account: Account): Promise<void> {

@@ -1,4 +1,5 @@
 import * as make from "./new-rows"
+import type { Home, Owner } from "./owner"
 import { withMarkup } from "./photo-actions"
 import { imageOf } from "./photo-folder"
 import type { ProjectRef, RecordStore } from "./record-store"
@@ -23,7 +24,7 @@ export function findCopy(summaries: ProjectSummary[], sourceId: string) {
 export async function copyProject(
   source: ProjectRef,
   store: RecordStore,
-  home: make.Home,
+  home: Home,
   onProgress?: OnProgress,
 ): Promise<string> {
   const copy = { store, id: store.newId() }
@@ -44,7 +45,7 @@ export async function copyProject(
 async function copyRows(
   source: ProjectRef,
   copy: ProjectRef,
-  owner: make.Owner,
+  owner: Owner,
   onProgress?: OnProgress,
 ) {
   const { store } = copy

@@ -11,16 +11,11 @@ import {
   type Photo,
   type Project,
   type ProjectValues,
-  type Role,
 } from "@fixvouch/domain"
 import { withEdit } from "./edits"
+import type { Owner } from "./owner"
 import type { ProjectRef } from "./record-store"
 import type { ContractorRow, ItemRow, PhotoRow, ProjectRow } from "./rows"
-
-export type Owner = Pick<Project, "ownerType" | "ownerId">
-
-/** Where a new project goes, with the role that the user has there. */
-export type Home = Owner & { role: Role }
 
 export function newProjectRow(
   { store, id }: ProjectRef,

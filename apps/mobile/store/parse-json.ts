@@ -1,7 +1,7 @@
-/** Stored text as a value, or undefined if it is damaged. */
-export function parseJson(text: string): unknown {
+/** Stored text as a value, or undefined if it is missing or damaged. */
+export function parseJson(text: string | null): unknown {
   try {
-    return JSON.parse(text)
+    return JSON.parse(text ?? "")
   } catch {
     return undefined
   }

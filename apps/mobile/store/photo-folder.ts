@@ -36,6 +36,8 @@ export function picturesOf({ photos, submissions }: ProjectLists): DevicePicture
   return [...photos, ...submissions.flatMap(({ snapshot }) => snapshot.photos)]
 }
 
+export const photoFolderOf = (area: string) => `photos/${area}`
+
 const fileOf = (path: string, size: PhotoSize) => `${path}.${size}.jpg`
 
 /**
@@ -50,7 +52,7 @@ export class PhotoFolder {
     area: string,
     private readonly newId: () => string,
   ) {
-    this.root = `photos/${area}`
+    this.root = photoFolderOf(area)
   }
 
   /** Where the device has this size of the image, if it does. */
@@ -127,10 +129,6 @@ export class PhotoFolder {
 
   removeProject(projectId: string): Promise<void> {
     return this.files.remove(`${this.root}/${projectId}`)
-  }
-
-  erase(): Promise<void> {
-    return this.files.remove(this.root)
   }
 
   private possiblePaths({ projectId, path, remoteKey }: ImageRef): string[] {

@@ -7,7 +7,8 @@ import {
 } from "@fixvouch/domain"
 import { withoutUnsent } from "./discard"
 import { withChanges, withEdit } from "./edits"
-import { type Home, newContractorRow, newProjectRow } from "./new-rows"
+import { newContractorRow, newProjectRow } from "./new-rows"
+import type { Home } from "./owner"
 import type { ProjectRef, RecordStore } from "./record-store"
 import { shownRecord } from "./shown"
 

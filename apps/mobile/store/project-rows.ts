@@ -1,5 +1,5 @@
 import type { Contractor, Item, ItemEvent, ProjectRecords, Submission } from "@fixvouch/domain"
-import { type Draft, isRowOf, type Row, type RowOf } from "./rows"
+import { type Draft, type EditableRow, isEditable, isRowOf, type Row, type RowOf } from "./rows"
 import { type DevicePhoto, shownItem, shownPhoto, shownRecord } from "./shown"
 import { type Unsent, unsentOf } from "./unsent"
 
@@ -42,6 +42,13 @@ export class ProjectRows {
 
   all(): Row[] {
     return Array.from(this.rows.values())
+  }
+
+  unsentRows(): EditableRow[] {
+    return this.unsent
+      .all()
+      .map(({ id }) => this.get(id))
+      .filter(isEditable)
   }
 
   get(id: string): Row | undefined {

@@ -10,7 +10,9 @@ import { explainSaveFailure } from "./save-failure"
 import { withEditsApplied } from "./shown"
 import { emptySummary, type ProjectSummary, recount } from "./summary"
 
-interface StoreParts {
+export interface StoreParts {
+  /** Names its photo folder. */
+  area: string
   /** Null for the guest area. */
   userId: string | null
   storage: RecordStorage
@@ -60,7 +62,7 @@ export class RecordStore {
     this.userId = parts.userId
     this.synced = parts.userId !== null
     this.storage = parts.storage
-    this.photos = new PhotoFolder(parts.files, parts.userId ?? "guest", parts.newId)
+    this.photos = new PhotoFolder(parts.files, parts.area, parts.newId)
     this.now = parts.now
     this.newId = parts.newId
   }
@@ -109,7 +111,10 @@ export class RecordStore {
   }
 
   /** `unless` is asked in the queue, so it sees every edit made before. False if it said no. */
-  removeProject(projectId: string, unless?: (summary: ProjectSummary) => boolean) {
+  removeProject(
+    projectId: string,
+    { unless }: { unless?: (summary: ProjectSummary) => boolean } = {},
+  ) {
     return this.inTurn(async () => {
       const summary = this.summary(projectId)
       if (summary && unless?.(summary)) return false

@@ -1,4 +1,5 @@
 import {
+  can,
   countByStatus,
   type People,
   type Project,
@@ -20,13 +21,16 @@ export interface ProjectSummary {
   /** Stored values that could not be read. They are kept. */
   unreadable: number
   cursor?: string
+  /** Made for the first push. */
   deviceId?: string
   /** The first pull is still under way. */
   arriving?: boolean
   /** Which photos are fetched for offline use. */
   keep?: "thumbnails" | "all"
-  /** The user has lost access. Only her own unsent work is left. */
+  /** The user has lost access. Only her own unsent work is left, unless it is `aheadOfServer`. */
   removed?: boolean
+  /** The server lacks some of it, and she cannot ask what, so all of it counts as unsent. */
+  aheadOfServer?: boolean
   copiedFrom?: string
 }
 
@@ -41,14 +45,19 @@ export function emptySummary(project: Project): ProjectSummary {
   }
 }
 
-export function holdsUnsentWork({ unsent }: ProjectSummary): boolean {
-  return Object.values(unsent).some((count) => count > 0)
+export function holdsUnsentWork(summary: ProjectSummary): boolean {
+  return awaitsSync(summary) || summary.unsent.drafts > 0
+}
+
+/** After a restore of the server, a phone that has only ever read the project has nothing to give. */
+export function mayHoldLostWork(summary: ProjectSummary): boolean {
+  return can(summary.role, "edit") || summary.deviceId !== undefined || holdsUnsentWork(summary)
 }
 
 /** A draft is not for sending, so it counts only once its project can no longer be opened. */
-export function awaitsSync({ unsent, removed, project }: ProjectSummary): boolean {
+export function awaitsSync({ unsent, removed, aheadOfServer, project }: ProjectSummary): boolean {
   const strandedDrafts = removed || project.deletedAt ? unsent.drafts : 0
-  return unsent.waiting + unsent.failed + unsent.refused + strandedDrafts > 0
+  return aheadOfServer || unsent.waiting + unsent.failed + unsent.refused + strandedDrafts > 0
 }
 
 /** The summary after some rows have replaced others. */

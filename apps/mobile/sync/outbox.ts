@@ -1,5 +1,6 @@
 // Which of a project's edits to push, and in what order.
 import { type Change, CHANGE_TYPES, MAX_PUSH_CHANGES } from "@fixvouch/domain"
+import { companyIdOf } from "../store/owner"
 import type { ProjectRows } from "../store/project-rows"
 import { type EditableRow, isEditable } from "../store/rows"
 
@@ -13,9 +14,7 @@ const BATCH_CHARACTERS = 1_000_000
 export function queueOf(rows: ProjectRows): string[] {
   const rank = (row: EditableRow) => CHANGE_TYPES.indexOf(row.type) * 2 + (isNew(row) ? 1 : 0)
   return rows
-    .lists()
-    .unsent.map(({ id }) => rows.get(id))
-    .filter(isEditable)
+    .unsentRows()
     .filter((row) => changeOf(row).edits.length > 0)
     .map((row) => ({ id: row.record.id, rank: rank(row), at: row.edits[0]?.at ?? 0 }))
     .sort((a, b) => a.rank - b.rank || a.at - b.at)
@@ -47,10 +46,8 @@ export function changeOf(row: EditableRow): Change {
   const { id } = record
   const ifNew = <Fixed>(fixed: Fixed) => (isNew(row) ? fixed : undefined)
   switch (type) {
-    case "project": {
-      const companyId = record.ownerType === "company" ? record.ownerId : null
-      return { type, id, create: ifNew({ companyId }), edits }
-    }
+    case "project":
+      return { type, id, create: ifNew({ companyId: companyIdOf(record) }), edits }
     case "contractor":
       return { type, id, create: ifNew({}), edits }
     case "item": {

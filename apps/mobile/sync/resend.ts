@@ -11,6 +11,7 @@ import { ProjectRows } from "../store/project-rows"
 import type { ProjectRef } from "../store/record-store"
 import { type EditableRow, isEditable, type PhotoRow, type Row } from "../store/rows"
 import { shownPhoto } from "../store/shown"
+import { mayHoldLostWork } from "../store/summary"
 import { withRecords } from "./answers"
 import { pagesAfter } from "./exchange"
 
@@ -21,6 +22,8 @@ interface Resend extends ProjectRef {
 
 /** The fresh pull and the edits that it calls for are one write, so a crash loses neither. */
 export async function resendProject(api: Api, project: ProjectRef, clockAheadMs: number) {
+  if (await project.store.removeProject(project.id, { unless: mayHoldLostWork })) return
+
   const { onServer, cursor } = await pullAfresh(api, project.id)
   const resend: Resend = {
     ...project,

@@ -1,12 +1,13 @@
-import { type Api, endpoints, hasCode, type ProjectListing } from "@fixvouch/api"
+import { type Account, type Api, hasCode, type ProjectListing } from "@fixvouch/api"
 import type { ProjectRef } from "../store/record-store"
 import { holdsUnsentWork, type ProjectSummary } from "../store/summary"
+import { settleAbsence } from "./absent-project"
 import { pullProject, pushProject } from "./exchange"
-import { leaveProject } from "./lost-access"
 import { resendProject } from "./resend"
 
 interface Round {
   api: Api
+  account: Account
   /** What the server lists of the project, if the user can see it. */
   listing: ProjectListing | undefined
   /** Whether something has changed that might make the server take what it refused. */
@@ -16,24 +17,17 @@ interface Round {
 
 /** Brings one project and the server into agreement. */
 export async function syncProject(project: ProjectRef, round: Round): Promise<void> {
-  const { api, listing } = round
-  const summary = project.store.summary(project.id)
-
-  if (!listing && summary && summary.project.version > 0) {
-    const fate = summary.removed ? "forbidden" : await askAfter(api, project.id)
-    if (fate === "forbidden") return leaveProject(project)
-    if (fate === "not_found") await resendProject(api, project, round.clockAheadMs)
-  }
+  if (!round.listing && !(await settleAbsence(project, round))) return
 
   try {
     await pushAndPull(project, round)
   } catch (error) {
     if (!hasCode(error, "cursor_unknown")) throw error
-    await resendProject(api, project, round.clockAheadMs)
+    await resendProject(round.api, project, round.clockAheadMs)
     await pushAndPull(project, round)
   }
   if (project.store.summary(project.id)?.project.deletedAt) {
-    await project.store.removeProject(project.id, isStillNeeded)
+    await project.store.removeProject(project.id, { unless: isStillNeeded })
   }
 }
 
@@ -46,24 +40,16 @@ async function pushAndPull(project: ProjectRef, { api, listing, retryRefused }: 
   }
   if (!listing || (!before && listing.project.deletedAt)) return
 
-  const access = { role: listing.role, people: listing.people, removed: undefined }
-  if (store.summary(id)?.cursor !== listing.cursor) {
-    await pullProject(api, project, access)
-  } else if (
-    JSON.stringify({ role: before?.role, people: before?.people }) !== JSON.stringify(access)
-  ) {
-    await store.update(id, () => ({ summary: access }))
-  }
+  const { role, people } = listing
+  const access = { role, people, removed: undefined, aheadOfServer: undefined }
+  const summary = store.summary(id)
+  if (summary?.cursor !== listing.cursor) await pullProject(api, project, access)
+  else if (!showsAccess(summary, listing)) await store.update(id, () => ({ summary: access }))
 }
 
-/** A project is missing from the list when the user has lost access, or the server has lost it. */
-async function askAfter(api: Api, projectId: string) {
-  try {
-    await api.call(endpoints.pull, { projectId })
-  } catch (error) {
-    if (hasCode(error, "forbidden", "not_found")) return error.problem.code
-    throw error
-  }
+function showsAccess({ removed, role, people }: ProjectSummary, listing: ProjectListing): boolean {
+  const samePeople = JSON.stringify(people) === JSON.stringify(listing.people)
+  return !removed && role === listing.role && samePeople
 }
 
 /** A deleted project stays while it holds unsent work, unless the server never took it at all. */

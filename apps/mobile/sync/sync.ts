@@ -103,7 +103,7 @@ export class Sync {
       const listing = listings.get(id)
       const circumstances = JSON.stringify([listing?.cursor, listing?.role, account])
       const retryRefused = this.lastTried.get(id) !== circumstances
-      await syncProject({ store, id }, { api, listing, retryRefused, clockAheadMs })
+      await syncProject({ store, id }, { api, account, listing, retryRefused, clockAheadMs })
       this.lastTried.set(id, circumstances)
       await store.release(id)
     })

@@ -3,7 +3,7 @@ import { type Account, createApi } from "@fixvouch/api"
 import type { ItemInput } from "@fixvouch/domain"
 import { jpeg } from "../../../apps/backend/tests/support/images"
 import { finishDraft, saveDraft } from "../../../apps/mobile/store/item-actions"
-import type { Home } from "../../../apps/mobile/store/new-rows"
+import type { Home } from "../../../apps/mobile/store/owner"
 import { addPhoto, saveMarkup } from "../../../apps/mobile/store/photo-actions"
 import { createProject } from "../../../apps/mobile/store/project-actions"
 import { RecordStore } from "../../../apps/mobile/store/record-store"
@@ -40,6 +40,7 @@ export async function startPhone({ url, token, account, now }: PhoneOptions, dis
     const http = httpThrough(url, () => (run.crashed ? requestLost : faults.weather))
     const store = await RecordStore.start({
       ...mounted,
+      area: account.id,
       userId: account.id,
       now,
       newId: randomUUID,

@@ -58,3 +58,14 @@ export async function purgeUsers(sql: Sql, deletedBefore: Date) {
      where not exists (select from memberships where company_id = companies.id)`,
   )
 }
+
+/** Whether the id is that of a deleted user, company or project, be it purged by now or not. */
+export async function wasDeleted(sql: Sql, id: string): Promise<boolean> {
+  const found = await sql.query(
+    `select from users where id = $1 and deleted_at is not null
+     union all select from projects where id = $1 and deleted_at is not null
+     union all select from purged_ids where id_hash = sha256(uuid_send($1))`,
+    [id],
+  )
+  return found.length > 0
+}

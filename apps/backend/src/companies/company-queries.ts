@@ -9,6 +9,10 @@ export async function insertCompany(sql: Sql, name: string, adminId: string, now
   )
 }
 
+export async function companyExists(sql: Sql, companyId: string): Promise<boolean> {
+  return (await sql.query("select from companies where id = $1", [companyId])).length > 0
+}
+
 export async function updateCompanyName(sql: Sql, companyId: string, name: string) {
   await sql.query("update companies set name = $2 where id = $1", [companyId, name])
 }

@@ -1,6 +1,7 @@
 import { randomInt } from "node:crypto"
 import { ApiError } from "@fixvouch/api"
 import { addDays, addMinutes } from "date-fns"
+import { wasDeleted } from "../accounts/deletion-queries"
 import { readAccount } from "../accounts/read-account"
 import type { Context } from "../context"
 import { type RateLimit, spend } from "../rate-limits/operations"
@@ -14,6 +15,11 @@ const CODES_PER_ADDRESS: RateLimit = { name: "codes for this address", max: 5, m
 const DAILY_CODES: RateLimit = { name: "codes for this address today", max: 20, minutes: 24 * 60 }
 // A site office of 50 people shares one IP address.
 const CODES_PER_NETWORK: RateLimit = { name: "codes from this network", max: 300, minutes: 15 }
+
+interface Credentials {
+  email: string
+  code: string
+}
 
 /** It never looks the address up, so it cannot tell whether it has an account. */
 export async function sendCode(context: Context, email: string, ip: string): Promise<void> {
@@ -34,11 +40,7 @@ export async function sendCode(context: Context, email: string, ip: string): Pro
 }
 
 /** Without `days`, the session lasts until sign-out: a phone may be offline for weeks. */
-export async function openSession(
-  context: Context,
-  { email, code }: { email: string; code: string },
-  days?: number,
-) {
+export async function openSession(context: Context, { email, code }: Credentials, days?: number) {
   const { db } = context
   const now = context.now()
   const codeHash = await queries.takeTry(db, email, CODE_TRIES, now)
@@ -54,6 +56,15 @@ export async function openSession(
   const token = newToken()
   await queries.insertSession(db, hashToken(token), user.id, days ? addDays(now, days) : null)
   return { token, account: await readAccount({ ...context, user }) }
+}
+
+export async function openPhoneSession(
+  context: Context,
+  { formerUserId, ...credentials }: Credentials & { formerUserId?: string },
+) {
+  const session = await openSession(context, credentials)
+  const formerUserDeleted = !!formerUserId && (await wasDeleted(context.db, formerUserId))
+  return { ...session, formerUserDeleted }
 }
 
 export async function endSession({ db }: Context, token: string): Promise<void> {

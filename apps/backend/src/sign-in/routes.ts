@@ -2,7 +2,7 @@ import { endpoints } from "@fixvouch/api"
 import { milliseconds } from "date-fns"
 import { privateCookie } from "../http/cookies"
 import { publicRoute } from "../http/route"
-import { endSession, openSession, sendCode } from "./operations"
+import { endSession, openPhoneSession, openSession, sendCode } from "./operations"
 import { SESSION_COOKIE, sessionToken } from "./sessions"
 
 const PORTAL_SESSION_DAYS = 30
@@ -12,7 +12,7 @@ export const signInRoutes = [
     sendCode(context, email, request.ip ?? ""),
   ),
 
-  publicRoute(endpoints.signIn, (context, credentials) => openSession(context, credentials)),
+  publicRoute(endpoints.signIn, openPhoneSession),
 
   publicRoute(endpoints.signInToPortal, async (context, credentials, { response }) => {
     const { token, account } = await openSession(context, credentials, PORTAL_SESSION_DAYS)

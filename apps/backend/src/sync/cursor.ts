@@ -14,13 +14,17 @@ export function writeCursor(version: number, tag: string, position?: Position): 
   return position ? `${version}.${tag}.${position.version}.${position.id}` : `${version}.${tag}`
 }
 
-/** Where the cursor stands. It refuses one from a state that this database never had. */
-export async function readCursor(sql: Sql, projectId: string, cursor?: string): Promise<Position> {
+/** Where the cursor stands, or nothing if it is from a state that this database never had. */
+export async function findPosition(sql: Sql, projectId: string, cursor?: string) {
   if (!cursor) return endOf(0)
 
   const [, heard, tag, version, id] = CURSOR.exec(cursor) ?? []
-  if (!tag || tag !== (await findVersionTag(sql, projectId, Number(heard)))) {
-    throw new ApiError("cursor_unknown", "The server does not know this cursor. Pull without one.")
-  }
+  if (!tag || tag !== (await findVersionTag(sql, projectId, Number(heard)))) return undefined
   return id ? { version: Number(version), id } : endOf(Number(heard))
+}
+
+export async function readCursor(sql: Sql, projectId: string, cursor?: string): Promise<Position> {
+  const position = await findPosition(sql, projectId, cursor)
+  if (position) return position
+  throw new ApiError("cursor_unknown", "The server does not know this cursor. Pull without one.")
 }

@@ -22,7 +22,7 @@ export function sampleRequests(site: AccessSite) {
 
   const inputs = {
     "POST /sign-in/codes": { json: { email: newcomer.email } },
-    "POST /sessions": { json: newcomer },
+    "POST /sessions": { json: { ...newcomer, formerUserId: randomUUID() } },
     "POST /sessions/portal": { json: newcomer },
     "PATCH /account": { json: { displayName: "Maya", submissionEmails: true } },
     "PUT /account/receipt": { json: { receipt: "paid" } },
@@ -38,6 +38,7 @@ export function sampleRequests(site: AccessSite) {
       params: { projectId: site.personalProjectId },
       json: { companyId },
     },
+    "GET /projects/:id/absence": { query: { companyId, cursor: "" } },
     "GET /projects/:id/records": { query: { cursor: "" } },
     "POST /projects/:id/changes": {
       json: { cursor: "", deviceId: "phone", sentAt: Date.now(), changes: everyChange(site) },

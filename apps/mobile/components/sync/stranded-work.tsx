@@ -12,7 +12,7 @@ interface StrandedWorkProps {
 /** Unsent work in a project that was deleted, or that the user has lost. */
 export function StrandedWork({ project }: StrandedWorkProps) {
   const { restore, keep, discard } = useStrandedWork(project)
-  const { removed } = project.summary
+  const { removed, aheadOfServer } = project.summary
   const restorable = !removed && can(project.role, "deleteProject")
 
   return (
@@ -20,7 +20,11 @@ export function StrandedWork({ project }: StrandedWorkProps) {
       <Banner
         tone="warning"
         title={removed ? "You no longer have access to this project." : "This project was deleted."}
-        message="Your own unsynced work is still on this phone."
+        message={
+          aheadOfServer
+            ? "The server lacks some of its work, so all of it is still on this phone. It syncs if you are invited again."
+            : "Your own unsynced work is still on this phone."
+        }
         className="mx-4"
       />
       <FirstFew>

@@ -24,7 +24,7 @@ export function keyValues() {
 
 export function startGuestStore(storage) {
   const parts = { files: phoneFiles, now: () => new Date(), newId: randomUUID }
-  return RecordStore.start({ ...parts, userId: null, storage })
+  return RecordStore.start({ ...parts, area: "guest", userId: null, storage })
 }
 
 /** A guest project with one item. */

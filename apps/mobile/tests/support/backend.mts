@@ -1,3 +1,4 @@
+export * from "../../../backend/tests/support/backup"
 export * from "../../../backend/tests/support/changes"
 export * from "../../../backend/tests/support/companies"
 export * from "../../../backend/tests/support/contractor"

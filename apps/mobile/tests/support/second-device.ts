@@ -8,6 +8,7 @@ import { testServices } from "./test-services"
 export async function secondDevice(user) {
   const { http, files, accountStorage, now } = testServices()
   const store = await RecordStore.start({
+    area: user.id,
     userId: user.id,
     storage: await accountStorage.open(user.id),
     files: inFolder(files, randomUUID()),

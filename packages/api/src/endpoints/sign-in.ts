@@ -1,6 +1,6 @@
 import { emailInput, signInCodeInput } from "@fixvouch/domain"
 import { z } from "zod"
-import { done, endpoint, noInput } from "../endpoint"
+import { done, endpoint, id, noInput } from "../endpoint"
 import { accountSchema } from "../resources"
 
 export const requestCode = endpoint({
@@ -12,11 +12,12 @@ export const requestCode = endpoint({
 
 const credentials = z.object({ email: emailInput, code: signInCodeInput })
 
+/** `formerUserId` is whom the phone last knew by this address. It has no say in who signs in. */
 export const signIn = endpoint({
   method: "post",
   path: "/sessions",
-  input: credentials,
-  output: z.object({ token: z.string(), account: accountSchema }),
+  input: credentials.extend({ formerUserId: id.optional() }),
+  output: z.object({ token: z.string(), account: accountSchema, formerUserDeleted: z.boolean() }),
 })
 
 /** The session goes into an HttpOnly cookie, which `<img>` sends and no script can read. */

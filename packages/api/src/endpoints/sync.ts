@@ -21,7 +21,19 @@ export const getOverview = endpoint({
   }),
 })
 
-/** `forbidden` means that the project is not the caller's; `not_found`, that the server lacks it. */
+/**
+ * Why a device's project is not in the overview. It is `withdrawn` if it was deleted or the user was
+ * removed. What is lost, the server lacks without anyone's wish, as after a restore from a backup.
+ */
+export const explainAbsence = endpoint({
+  method: "get",
+  path: "/projects/:projectId/absence",
+  input: z.object({ projectId: id, companyId: id.optional(), cursor }),
+  output: z.object({
+    reason: z.enum(["none", "withdrawn", "project_lost", "access_lost", "company_lost"]),
+  }),
+})
+
 export const pull = endpoint({
   method: "get",
   path: "/projects/:projectId/records",
