@@ -12,13 +12,13 @@ const LONGEST_DATE = 80
 
 /** Excel counts days from here. Only counts from 1982 to 2091 are taken for dates. */
 const EXCEL_EPOCH = new Date(1899, 11, 30)
-const SERIAL = /^[3-6]\d{4}(?=([.,]\d+)?$)/
+const SERIAL = /^[3-6]\d[,.\s]?\d{3}(?=([.,]\d+)?$)/
 
 /** The day as `YYYY-MM-DD`, or undefined where the text is no day. */
 export function readDay(text: string, order: DateOrder): string | undefined {
   if (text.length > LONGEST_DATE) return undefined
   const serial = SERIAL.exec(text)
-  if (serial) return dayOf(addDays(EXCEL_EPOCH, Number(serial[0])))
+  if (serial) return dayOf(addDays(EXCEL_EPOCH, Number(serial[0].replace(/\D/, ""))))
 
   const date = text.toLowerCase().replace(WEEKDAY, "").replace(TIME, "").replace(ORDINAL, "")
   const parts = /^(\d{4})(\d\d)(\d\d)$/.exec(date)?.slice(1) ?? date.match(/\d+|\p{L}+/gu) ?? []

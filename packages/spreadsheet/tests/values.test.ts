@@ -14,6 +14,7 @@ describe("a date", () => {
     "March 4, 2027",
     "Thursday, 4th March 2027 at 5pm",
     "46450",
+    "46,450",
     "46450.75",
   ])("written as %s is 4 March 2027", (text) => {
     expect(readDay(text, "day-first")).toBe("2027-03-04")
