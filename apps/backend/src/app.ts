@@ -13,7 +13,7 @@ import { ROUTES } from "./routes"
 export function createApp(context: Context, trustedProxies: number): Express {
   const app = express()
   app.set("trust proxy", trustedProxies).disable("x-powered-by").disable("etag")
-  app.use(requestLog(context), compression(), cookieParser(), noSniff())
+  app.use(requestLog(context), compression({ threshold: 256 }), cookieParser(), noSniff())
 
   app.get("/health", async (_request, response) => {
     await context.db.query("select 1")

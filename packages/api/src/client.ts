@@ -58,6 +58,20 @@ export function createApi({ http, token }: ApiOptions) {
       return send(requestFor(endpoint, input), endpoint.output)
     },
 
+    /**
+     * Packs a large body ahead of time, and returns the function that sends it. That takes the rest
+     * of the input, which travels in the query, as JSON.
+     */
+    pack<
+      Input extends z.ZodType<unknown, object>,
+      Output extends z.ZodType,
+      Packed extends keyof z.input<Input>,
+    >(endpoint: Endpoint<Input, Output>, body: Pick<z.input<Input>, Packed>) {
+      const request = requestFor(endpoint, body)
+      return (rest: Omit<z.input<Input>, Packed>) =>
+        send({ ...request, params: { input: JSON.stringify(rest) } }, endpoint.output)
+    },
+
     /** The file is the body, so the rest of the input travels in the query, as JSON. */
     sendFile<Input extends z.ZodType<unknown, object>, Output extends z.ZodType>(
       endpoint: Endpoint<Input, Output>,

@@ -38,6 +38,12 @@ export async function readJson(exchange: Exchange): Promise<object> {
   return parseJson(bytes.toString(), "The request's body")
 }
 
+/** The part of the input that a file or a packed body does not hold. */
+export function readQueryInput({ request }: Exchange): object {
+  const { input } = request.query
+  return typeof input === "string" ? parseJson(input, "The input") : {}
+}
+
 /** A form on another site cannot send this type, so it cannot act through a visitor's browser. */
 export function requireJsonType({ request }: Exchange): void {
   if (!request.is("json")) throw new ApiError("invalid", "Content-Type must be application/json.")

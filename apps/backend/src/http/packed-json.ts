@@ -10,6 +10,7 @@ import {
   MAX_JSON_BYTES,
   MEGABYTE,
   parseJson,
+  readQueryInput,
   requireJsonType,
   tooLarge,
 } from "./body"
@@ -23,7 +24,8 @@ export async function withPackedJson<T>(exchange: Exchange, work: (sent: object)
   const gzipped = request.is("application/gzip")
   if (!gzipped) requireJsonType(exchange)
 
-  const workOn = (json: Buffer) => work(parseJson(json.toString(), "The request's body"))
+  const workOn = (json: Buffer) =>
+    work({ ...readQueryInput(exchange), ...parseJson(json.toString(), "The request's body") })
   async function workOnLarge(bytes: Buffer) {
     const json = gzipped ? await unpack(bytes, LARGE.maxBytes) : bytes
     if (!json) throw tooLarge(LARGE.maxBytes)

@@ -10,11 +10,11 @@ const MAX_MEGAPIXELS = 64
 // Told by their first bytes, so that sharp's readers of SVG and other formats never see a file.
 const JPEG_PNG_OR_WEBP = /^(\xFF\xD8|\x89PNG|RIFF.{4}WEBP)/s
 
-// Image work shares Node's four worker threads with gzip and files. It gets two at most, and half
-// the cores, so that a burst of uploads does not stall sync.
+// Image work shares Node's four worker threads with gzip and files. It gets two at most, and a
+// quarter of the cores, so that a burst of uploads does not stall sync.
 const PHOTO: LargeBody = {
   maxBytes: MAX_PHOTO_BYTES,
-  inTurn: pLimit(availableParallelism() >= 4 ? 2 : 1),
+  inTurn: pLimit(availableParallelism() >= 8 ? 2 : 1),
 }
 sharp.concurrency(1)
 sharp.cache(false)

@@ -2,7 +2,7 @@ import { type Endpoint, endpoints } from "@fixvouch/api"
 import { MAX_IMPORT_BYTES } from "@fixvouch/domain"
 import type { z } from "zod"
 import type { Caller } from "../context"
-import { parseJson, readJson } from "../http/body"
+import { readJson, readQueryInput } from "../http/body"
 import { withLargeBody } from "../http/large-body"
 import { parseInput } from "../http/parse-input"
 import type { Route } from "../http/route"
@@ -34,10 +34,8 @@ function importRoute<Output extends z.ZodType>(
     method,
     path,
     async handle(context, exchange) {
-      const { query, params } = exchange.request
       const caller = await authenticate(context, exchange)
-      const sent = typeof query.input === "string" ? parseJson(query.input, "The input") : {}
-      const parsed = parseInput(input, { ...sent, ...params })
+      const parsed = parseInput(input, { ...readQueryInput(exchange), ...exchange.request.params })
       await requireImporter(caller, parsed.projectId)
 
       const body = { maxBytes: MAX_IMPORT_BYTES, inTurn }

@@ -49,9 +49,12 @@ function newPhoto({ push }: PushWrite, change: PhotoChange): Logged<Photo> {
 
 /** The files that a change names. A markup without its flattened file gives null. */
 function keysOf(change: PhotoChange): (string | null)[] {
-  return change.edits
-    .flatMap(({ values }) => [values.remoteKey, values.markup?.remoteKey])
-    .filter((key) => key !== undefined)
+  const keys: (string | null)[] = []
+  for (const { values } of change.edits) {
+    if (values.remoteKey) keys.push(values.remoteKey)
+    if (values.markup) keys.push(values.markup.remoteKey)
+  }
+  return keys
 }
 
 /** A photo whose item was refused is refused for the same reason. */
