@@ -1,11 +1,11 @@
 import { endpoints } from "@fixvouch/api"
-import { expect, test } from "vitest"
-import { editOf, newItems } from "../../apps/backend/tests/support/changes"
+import { expect, test, vi } from "vitest"
+import { editOf, newItem, newItems } from "../../apps/backend/tests/support/changes"
 import { serverForFile } from "../../apps/backend/tests/support/vitest"
 import { discardUnsent } from "../../apps/mobile/store/discard"
 import { editItems, saveDraft } from "../../apps/mobile/store/item-actions"
 import { deleteProject } from "../../apps/mobile/store/project-actions"
-import { onlyFor, replyLost, sentTwice, wifiLoginPage } from "./support/signal"
+import { clear, onlyFor, replyLost, sentTwice, wifiLoginPage } from "./support/signal"
 import { phoneOf, syncedSite } from "./support/site"
 
 const server = await serverForFile()
@@ -47,6 +47,23 @@ test("an edit made while a push is under way is not dropped by its answer", asyn
     items: [{ notes: "Second" }],
     unsent: [{ state: "waiting" }],
   })
+})
+
+test("the round after an edit sends it in one request", async () => {
+  const { phone, projectId, itemId, onServer } = await syncedSite(server)
+  await editItems(phone.project(projectId), [itemId], { notes: "Sent" })
+  phone.faults.weather = vi.fn(clear)
+  await phone.sync.edits()
+  expect(phone.faults.weather).toHaveBeenCalledOnce()
+  expect((await onServer()).items).toMatchObject([{ notes: "Sent" }])
+})
+
+test("the round after an edit brings a colleague's work too", async () => {
+  const { user, phone, projectId, itemId } = await syncedSite(server)
+  await user.push(projectId, newItem(2))
+  await editItems(phone.project(projectId), [itemId], { notes: "Sent" })
+  await phone.sync.edits()
+  expect((await phone.lists(projectId)).items).toHaveLength(2)
 })
 
 test("hundreds of offline edits to one item still go in one push", async () => {

@@ -76,6 +76,19 @@ test("a lost edit does not beat one made since the restore", async () => {
   expect((await onServer()).items).toMatchObject([{ notes: "Since the restore" }])
 })
 
+test("the round after an edit notices a restore too", async () => {
+  const { phone, projectId, itemId, onServer } = await syncedSite(server)
+  const restore = await backUp(server)
+  await phone.addItem(projectId)
+  await phone.sync.edits()
+
+  await restore()
+  await editItems(phone.project(projectId), [itemId], { priority: "high" })
+  await phone.sync.edits()
+
+  expect((await onServer()).items).toHaveLength(2)
+})
+
 test("a phone notices even after others have worked past its version", async () => {
   const { user, phone, projectId, onServer } = await syncedSite(server)
   const restore = await backUp(server)

@@ -24,7 +24,7 @@ export function startSyncTriggers(sync: Sync, store: RecordStore): () => void {
   const unsubscribe = store.state.subscribe(({ workAdded }, previous) => {
     if (workAdded === previous.workAdded) return
     clearTimeout(afterEdit)
-    afterEdit = setTimeout(run, AFTER_EDIT_MS)
+    afterEdit = setTimeout(() => void sync.inBackground(sync.edits), AFTER_EDIT_MS)
   })
 
   run()

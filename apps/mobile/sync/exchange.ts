@@ -1,56 +1,97 @@
 // Pushing and pulling one project's records.
-import { type Api, endpoints, hasCode, type Problem, type RecordPage } from "@fixvouch/api"
+import {
+  type Api,
+  endpoints,
+  hasCode,
+  type Problem,
+  type RecordPage,
+  type Refusal,
+} from "@fixvouch/api"
+import type { Change } from "@fixvouch/domain"
 import type { ProjectRef } from "../store/record-store"
 import { isEditable } from "../store/rows"
 import type { ProjectSummary } from "../store/summary"
 import { withAnswers, withRecords } from "./answers"
+import { meanwhile } from "./meanwhile"
 import { queueOf, takeBatch } from "./outbox"
 
-export async function pushProject(api: Api, project: ProjectRef): Promise<void> {
-  const { store, id: projectId } = project
-  const queue = await store.read(projectId, queueOf)
-  while (queue.length > 0) {
-    const changes = await store.read(projectId, (rows) => takeBatch(rows, queue))
+interface Answered extends RecordPage {
+  changes: Change[]
+  refusals: Refusal[]
+}
+
+/**
+ * One batch travels at a time, so they arrive in order. Meanwhile the phone saves the answer to the
+ * one before and packs the one after. True if the last answer left nothing to pull.
+ */
+export async function pushProject(api: Api, project: ProjectRef): Promise<boolean> {
+  const { store, id } = project
+  const queue = await store.read(id, queueOf)
+  let batch = await packBatch(api, project, queue)
+  let last: Answered | undefined
+
+  while (batch) {
+    const { changes, unanswered, send } = batch
+    const cursor = last?.cursor ?? store.summary(id)?.cursor
     try {
-      const answer = await api.call(endpoints.push, {
-        projectId,
-        changes,
-        cursor: store.summary(projectId)?.cursor,
-        deviceId: await deviceIdOf(project),
-        sentAt: store.now().getTime(),
+      const [answer, next] = await meanwhile(send({ cursor, sentAt: +store.now() }), async () => {
+        if (last) await saveAnswer(project, last)
+        return packBatch(api, project, queue)
       })
-      await store.update(projectId, (rows) => ({
-        put: withAnswers(rows, withRecords(rows, answer.records), changes, answer.refusals),
-        summary: progressAfter(answer, store.summary(projectId)),
-      }))
+      last = { ...answer, changes }
+      batch = next
     } catch (error) {
       if (!hasCode(error, "forbidden", "plan_limit", "invalid", "too_large")) throw error
-      return refuse(project, [...changes.map(({ id }) => id), ...queue], error.problem)
+      await refuse(project, unanswered, error.problem)
+      return false
     }
   }
+  if (last) await saveAnswer(project, last)
+  return last?.more === false
 }
 
 /** Each page is saved with its cursor, so an interrupted pull carries on where it stopped. */
-export async function pullProject(
+export function pullProject(
   api: Api,
   { store, id }: ProjectRef,
   access: Pick<ProjectSummary, "role" | "people">,
 ): Promise<void> {
-  for await (const page of pagesAfter(api, id, store.summary(id)?.cursor)) {
-    await store.update(id, (rows) => ({
+  return pullPages(api, { projectId: id, cursor: store.summary(id)?.cursor }, (page) =>
+    store.update(id, (rows) => ({
       put: [...withRecords(rows, page.records).values()],
       summary: { ...access, ...progressAfter(page, store.summary(id)) },
-    }))
-  }
+    })),
+  )
 }
 
-export async function* pagesAfter(api: Api, projectId: string, cursor?: string) {
+/** Hands over each page after the cursor, in order, while the next one is on its way. */
+export async function pullPages(
+  api: Api,
+  { projectId, cursor }: { projectId: string; cursor?: string },
+  take: (page: RecordPage) => Promise<void>,
+): Promise<void> {
   let page = await api.call(endpoints.pull, { projectId, cursor })
-  yield page
   while (page.more) {
-    page = await api.call(endpoints.pull, { projectId, cursor: page.cursor })
-    yield page
+    const request = api.call(endpoints.pull, { projectId, cursor: page.cursor })
+    const [next] = await meanwhile(request, () => take(page))
+    page = next
   }
+  await take(page)
+}
+
+async function packBatch(api: Api, project: ProjectRef, queue: string[]) {
+  if (queue.length === 0) return undefined
+  const unanswered = [...queue]
+  const changes = await project.store.read(project.id, (rows) => takeBatch(rows, queue))
+  const body = { projectId: project.id, deviceId: await deviceIdOf(project), changes }
+  return { changes, unanswered, send: api.pack(endpoints.push, body) }
+}
+
+function saveAnswer({ store, id }: ProjectRef, answer: Answered): Promise<void> {
+  return store.update(id, (rows) => ({
+    put: withAnswers(rows, withRecords(rows, answer.records), answer.changes, answer.refusals),
+    summary: progressAfter(answer, store.summary(id)),
+  }))
 }
 
 function progressAfter({ cursor, more }: RecordPage, summary?: ProjectSummary) {
@@ -73,4 +114,13 @@ function refuse({ store, id }: ProjectRef, recordIds: string[], refusal: Problem
       .filter(isEditable)
       .map((row) => ({ ...row, refusal })),
   }))
+}
+
+export async function* pagesAfter(api: Api, projectId: string, cursor?: string) {
+  let page = await api.call(endpoints.pull, { projectId, cursor })
+  yield page
+  while (page.more) {
+    page = await api.call(endpoints.pull, { projectId, cursor: page.cursor })
+    yield page
+  }
 }

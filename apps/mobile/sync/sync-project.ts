@@ -34,16 +34,16 @@ export async function syncProject(project: ProjectRef, round: Round): Promise<vo
 async function pushAndPull(project: ProjectRef, { api, listing, retryRefused }: Round) {
   const { store, id } = project
   const before = store.summary(id)
-  if (before) {
-    const { waiting, failed, refused } = before.unsent
-    if (waiting + failed + (retryRefused ? refused : 0) > 0) await pushProject(api, project)
-  }
+  const { waiting = 0, failed = 0, refused = 0 } = before?.unsent ?? {}
+  const hasWork = waiting + failed + (retryRefused ? refused : 0) > 0
+  const caughtUp = hasWork && (await pushProject(api, project))
   if (!listing || (!before && listing.project.deletedAt)) return
 
   const { role, people } = listing
   const access = { role, people, removed: undefined, aheadOfServer: undefined }
   const summary = store.summary(id)
-  if (summary?.cursor !== listing.cursor) await pullProject(api, project, access)
+  const isCurrent = summary && (caughtUp || summary.cursor === listing.cursor)
+  if (!isCurrent) await pullProject(api, project, access)
   else if (!showsAccess(summary, listing)) await store.update(id, () => ({ summary: access }))
 }
 

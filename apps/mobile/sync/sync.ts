@@ -1,11 +1,13 @@
 import { type Account, type Api, ApiError, endpoints, type Problem } from "@fixvouch/api"
 import { OFFLINE_MESSAGE } from "@fixvouch/domain"
+import pLimit from "p-limit"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { RecordStore } from "../store/record-store"
 import { rethrowIfCutOff } from "./cut-off"
 import { oneAtATime } from "./one-at-a-time"
 import { PhotoDownloads } from "./photo-downloads"
 import { PhotoUploads } from "./photo-uploads"
+import { pushPlainEdits } from "./plain-edits"
 import { syncProject } from "./sync-project"
 import { workThrough } from "./work-through"
 
@@ -23,11 +25,14 @@ export class Sync {
   readonly downloads: PhotoDownloads
   private readonly uploads: PhotoUploads
   private readonly stopper = new AbortController()
+  private readonly inTurn = pLimit(1)
   /** For each project, the circumstances under which its refused records were last pushed. */
   private readonly lastTried = new Map<string, string>()
 
   /** One round: pushes and pulls every project's records and reads the account. It can reject. */
-  readonly records = oneAtATime(() => this.round())
+  readonly records = oneAtATime(() => this.inTurn(() => this.round(() => this.syncProjects())))
+  /** A round that only pushes, as long as the server simply takes what waits. It can reject. */
+  readonly edits = oneAtATime(() => this.inTurn(() => this.round(() => this.pushEdits())))
   /** Fetches the photos that projects are set to keep. It can reject. */
   readonly download = oneAtATime(() => this.downloads.run())
   private readonly upload = oneAtATime(() => this.uploads.run())
@@ -57,9 +62,9 @@ export class Sync {
   }
 
   /** Sends what is due and fetches the photos to keep. A failure shows in `state` only. */
-  async inBackground(): Promise<void> {
+  async inBackground(firstRound = this.records): Promise<void> {
     try {
-      await this.records().catch(rethrowIfCutOff)
+      await firstRound().catch(rethrowIfCutOff)
       // The second round tells the server which record each uploaded file belongs to.
       if ((await this.upload()) > 0) await this.records().catch(rethrowIfCutOff)
       await this.downloads.fetchLogos(this.state.getState().account).catch(rethrowIfCutOff)
@@ -80,15 +85,22 @@ export class Sync {
     this.stopper.abort()
   }
 
-  private async round(): Promise<void> {
+  private async round(work: () => Promise<void>): Promise<void> {
     if (this.stopper.signal.aborted) throw new ApiError("offline", OFFLINE_MESSAGE)
     try {
-      await this.syncProjects()
+      await work()
       this.state.setState({ problem: null, lastSyncedAt: this.store.now().toISOString() })
     } catch (error) {
       this.state.setState({ problem: problemOf(error) })
       throw error
     }
+  }
+
+  private async pushEdits(): Promise<void> {
+    // Only a round that went well shows that there is a signal, and that the session is this user's.
+    const { lastSyncedAt, problem } = this.state.getState()
+    const isDone = lastSyncedAt && !problem && (await pushPlainEdits(this.api, this.store))
+    if (!isDone) await this.syncProjects()
   }
 
   private async syncProjects(): Promise<void> {

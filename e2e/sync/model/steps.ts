@@ -76,6 +76,7 @@ const ACTS = {
   },
 
   sync: ({ phone }: Turn) => phone.sync.inBackground(),
+  syncEdits: ({ phone }: Turn) => phone.sync.inBackground(phone.sync.edits),
   syncAllAtOnce: ({ phones }: Turn) => Promise.all(phones.map(({ sync }) => sync.inBackground())),
   async editWhileSyncing(turn: Turn) {
     const { faults, sync } = turn.phone
