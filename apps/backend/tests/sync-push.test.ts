@@ -22,6 +22,12 @@ test("a taken number becomes the item's reference, and its neighbours keep their
   expect(byId(records.items, next)).toMatchObject({ number: 2, reference: null })
 })
 
+test("a push's second change of the project is refused, not dropped", async () => {
+  const project = newProject()
+  const { refusals } = await user.push(project.id, project, editOf(project, { name: "Quay" }))
+  expect(refusals).toMatchObject([{ id: project.id, code: "invalid" }])
+})
+
 test("the same new project and item sent twice at once, and again, exist once", async () => {
   const [project, item] = [newProject(), newItem(1)]
   const changes = [project, item, newPhoto(item.id)]

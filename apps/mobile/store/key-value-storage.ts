@@ -47,7 +47,9 @@ export function keyValueStorage(values: KeyValues): RecordStorage {
     const stored = await storedChunks(projectId)
     const chunks: Chunk[] = []
     for (const number of (await readIndex(projectId)).index?.chunks ?? stored) {
-      chunks.push({ number, rows: fromLines(await values.getItem(chunkKey(projectId, number))) })
+      const text = await values.getItem(chunkKey(projectId, number))
+      // An unreadable row stands for a missing chunk, so that the loss is reported.
+      chunks.push({ number, rows: text ? fromLines(text) : [[`chunk-${number}`, ""]] })
     }
     const project = { chunks, highest: Math.max(0, ...stored) }
     loaded.set(projectId, project)
@@ -123,8 +125,8 @@ function toLines(rows: Entry[]): string {
   return rows.map(([id, json]) => `${id} ${json}`).join("\n")
 }
 
-function fromLines(text: string | null): Entry[] {
-  return (text?.split("\n") ?? []).map((line) => {
+function fromLines(text: string): Entry[] {
+  return text.split("\n").map((line) => {
     const space = line.indexOf(" ")
     return [line.slice(0, space), line.slice(space + 1)]
   })

@@ -5,6 +5,7 @@ import type { Entry, RecordStorage } from "./record-storage"
  * server to get her work back from, so it is also kept in a second place.
  */
 export function withSecondCopy(main: RecordStorage, copy: RecordStorage): RecordStorage {
+  const projectIds = new Set<string>()
   return {
     async loadSummaries() {
       const inMain = await main.loadSummaries()
@@ -12,14 +13,21 @@ export function withSecondCopy(main: RecordStorage, copy: RecordStorage): Record
       await fillIn(copy, main, missingFrom(inCopy, inMain))
       const lost = missingFrom(inMain, inCopy)
       await fillIn(main, copy, lost)
-      return [...inMain, ...lost]
+      const summaries = [...inMain, ...lost]
+      for (const [id] of summaries) projectIds.add(id)
+      return summaries
     },
 
     loadRows: (projectId) => main.loadRows(projectId),
 
-    async save(...write) {
-      await copy.save(...write)
-      await main.save(...write)
+    async save(projectId, ...write) {
+      await copy.save(projectId, ...write)
+      await main.save(projectId, ...write).catch(async (error: unknown) => {
+        // Or each start would take the new project for a lost one, and fail to bring it back.
+        if (!projectIds.has(projectId)) await copy.removeProject(projectId)
+        throw error
+      })
+      projectIds.add(projectId)
     },
 
     async removeProject(projectId) {

@@ -62,17 +62,18 @@ function mend(resend: Resend, local: EditableRow, server?: EditableRow): Editabl
   if (!server && local.record.version === 0) return local
 
   let row = server ?? recreate(resend, local)
-  const isAhead =
-    local.record.version > row.record.version || local.record.updatedAt > row.record.updatedAt
-  const lostAt =
-    isAhead && local.record.version > 0 ? resend.onDeviceClock(local.record.updatedAt) : undefined
-
+  const lostAt = isAhead(local, row) ? resend.onDeviceClock(local.record.updatedAt) : undefined
   if (lostAt) {
     const [edited] = withChanges(resend.store, row, valuesOf(row), valuesOf(local), +lostAt)
     row = edited ?? row
   }
   if (row.type === "photo" && local.type === "photo") row = withFiles(resend, row, local, lostAt)
   return followedBy(row, local.edits)
+}
+
+/** Whether the server once gave the device a later copy of the record than the one it has now. */
+function isAhead({ record: local }: EditableRow, { record: server }: EditableRow): boolean {
+  return local.version > 0 && (local.version > server.version || local.updatedAt > server.updatedAt)
 }
 
 function recreate(resend: Resend, { type, record }: EditableRow): EditableRow {

@@ -59,7 +59,7 @@ describe("a user who signed up after the backup", () => {
 
   test("finds her work after a restart, before any of it is sent", async () => {
     const phone = await phoneOfLostUser()
-    jest.spyOn(phone.services.sessionToken, "save").mockImplementation(phone.goOffline)
+    jest.spyOn(phone.services.sessionToken, "save").mockImplementation(() => phone.goOffline())
     await signIn(phone)
 
     await phone.restart()

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { act, fireEvent, screen } from "@testing-library/react-native"
 import { AppState, Platform } from "react-native"
 import { editItems } from "@/store/item-actions"
-import { addContractor } from "@/store/project-actions"
+import { addContractor, editContractor } from "@/store/project-actions"
 import { fill, press, see, seedItem, seeNo } from "./support"
 import { startInProject } from "./support/site-walk"
 
@@ -134,6 +134,15 @@ describe("editing a contractor", () => {
     await press("Save contractor")
     await see("Novak & Sons")
     expect((await saved()).contractors).toMatchObject([{ name: "Novak & Sons" }])
+  })
+
+  test("keeps a change to another field that arrives while the form is open", async () => {
+    const { project, saved } = await openContractor()
+    await fill("Contractor name", "Novak & Sons")
+    await editContractor(project, (await saved()).contractors[0].id, { trade: "Tiling" })
+    await press("Save contractor")
+    await see("Novak & Sons")
+    expect((await saved()).contractors).toMatchObject([{ trade: "Tiling" }])
   })
 
   test("can remove him from the choices, while his items keep his name", async () => {

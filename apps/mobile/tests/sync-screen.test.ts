@@ -174,6 +174,23 @@ test("a removed member keeps her own unsent work, and only that, as a guest proj
   })
 })
 
+test("a project whose company the server has lost can be kept whole as a guest project", async () => {
+  const [admin, user] = [await backend.signIn(server), await backend.signIn(server)]
+  const restore = await backend.backUp(server)
+  const company = await backend.createCompany(server, admin)
+  await company.createProject(backend.newItem(1))
+  const phone = await launchApp({ user: await company.add("manager", user) })
+  phone.goOffline()
+  await restore()
+
+  await reconnectAndOpenSync(phone)
+  await see(/all of it is still on this phone/)
+  await press("Keep as a guest project")
+  await see(ALL_SENT)
+
+  expect(phone.device.guest.summaries()).toMatchObject([{ counts: { open: 1 } }])
+})
+
 test("after her session has ended, signing in again sends her work", async () => {
   const { user, phone, project } = await offlinePhone()
   await seedItem(project)

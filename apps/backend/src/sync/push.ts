@@ -48,6 +48,9 @@ function readChanges(input: PushInput) {
       if ((change.type === "project") !== (change.id === input.projectId)) {
         throw new ApiError("invalid", "id: The project, and only it, has the id in the address.")
       }
+      if (change.type === "project" && changes.some(({ type }) => type === "project")) {
+        throw new ApiError("invalid", "A push can hold one change of the project.")
+      }
       changes.push(change)
     } catch (error) {
       refusals.push(refusalOf(sent.id, error))

@@ -1,7 +1,7 @@
 import { type Contractor, type ContractorInput, contractorInput, foldText } from "@fixvouch/domain"
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useMutation } from "@tanstack/react-query"
-import { useForm } from "react-hook-form"
+import { useForm, useFormState } from "react-hook-form"
 import { View } from "react-native"
 import { Button, FormTextField, Sheet, useConfirm } from "@/components/ui"
 import type { OpenProject } from "@/hooks/use-project"
@@ -39,10 +39,13 @@ function ContractorForm({ project, contractor, onAdded, onClose }: ContractorFor
     resolver: zodResolver(unlikeOthers(others)),
     defaultValues: contractor ?? { name: "", trade: null, contactEmail: null },
   })
+  const { dirtyFields } = useFormState({ control })
 
   const save = useMutation({
     async mutationFn(input: ContractorInput) {
-      if (contractor) return editContractor(project, contractor.id, input)
+      // A colleague may have changed the other fields since the form opened.
+      const typed = Object.entries(input).filter(([field]) => field in dirtyFields)
+      if (contractor) return editContractor(project, contractor.id, Object.fromEntries(typed))
       const id = await addContractor(project, input)
       onAdded?.(id)
     },

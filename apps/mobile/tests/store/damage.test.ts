@@ -36,6 +36,15 @@ test("a project whose index is damaged is rebuilt from its rows", async () => {
   expect(await itemsAfterRestart(keyValueStorage(stored), id)).toHaveLength(1)
 })
 
+test("a chunk that has gone missing is counted", async () => {
+  const stored = keyValues()
+  const { id } = await guestProject(keyValueStorage(stored))
+  stored.values.delete([...stored.values.keys()].find((key) => key.includes(`${id}/`)))
+  const store = await startGuestStore(keyValueStorage(stored))
+  await store.open(id)
+  expect(store.summary(id).unreadable).toBe(1)
+})
+
 test("a database from a newer release is left alone", async () => {
   const database = nodeSqlite()
   await database.execAsync("pragma user_version = 2")

@@ -6,7 +6,7 @@ import { deleteProject } from "@/store/project-actions"
 import { withSecondCopy } from "@/store/second-copy"
 import { openSqliteStorage } from "@/store/sqlite-storage"
 import { nodeSqlite } from "../support/node-sqlite"
-import { guestProject, itemsAfterRestart, keyValues } from "./guest-area"
+import { guestProject, itemsAfterRestart, keyValues, startGuestStore } from "./guest-area"
 
 async function addLongItems(project, count) {
   const values = { description: "Scuff", location: "Hall", notes: "żółć – ".repeat(100) }
@@ -68,4 +68,12 @@ test("guest work comes back from its second copy when AsyncStorage starts empty"
   const { id } = await guestProject(withSecondCopy(keyValueStorage(keyValues()), copy))
   const items = await itemsAfterRestart(withSecondCopy(keyValueStorage(keyValues()), copy), id)
   expect(items).toMatchObject([{ description: "Cracked tile" }])
+})
+
+test("a project that a full AsyncStorage refused does not keep the app from starting", async () => {
+  const [stored, copy] = [keyValues(), await openSqliteStorage(nodeSqlite())]
+  stored.limit.writesLeft = 0
+  await expect(guestProject(withSecondCopy(keyValueStorage(stored), copy))).rejects.toThrow("full")
+  const store = await startGuestStore(withSecondCopy(keyValueStorage(stored), copy))
+  expect(store.summaries()).toEqual([])
 })
