@@ -115,12 +115,3 @@ function refuse({ store, id }: ProjectRef, recordIds: string[], refusal: Problem
       .map((row) => ({ ...row, refusal })),
   }))
 }
-
-export async function* pagesAfter(api: Api, projectId: string, cursor?: string) {
-  let page = await api.call(endpoints.pull, { projectId, cursor })
-  yield page
-  while (page.more) {
-    page = await api.call(endpoints.pull, { projectId, cursor: page.cursor })
-    yield page
-  }
-}

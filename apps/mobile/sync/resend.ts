@@ -13,7 +13,7 @@ import { type EditableRow, isEditable, type PhotoRow, type Row } from "../store/
 import { shownPhoto } from "../store/shown"
 import { mayHoldLostWork } from "../store/summary"
 import { withRecords } from "./answers"
-import { pagesAfter } from "./exchange"
+import { pullPages } from "./exchange"
 
 interface Resend extends ProjectRef {
   /** A time on the server's clock, as the device's clock would have read it. */
@@ -47,10 +47,10 @@ async function pullAfresh(api: Api, projectId: string) {
   const onServer = new Map<string, Row>()
   let cursor: string | undefined
   try {
-    for await (const page of pagesAfter(api, projectId)) {
+    await pullPages(api, { projectId }, async (page) => {
       withRecords(new ProjectRows(true), page.records).forEach((row, id) => onServer.set(id, row))
       cursor = page.cursor
-    }
+    })
   } catch (error) {
     if (!hasCode(error, "not_found")) throw error
   }
