@@ -32,7 +32,7 @@ const CHANGES: Record<string, (sale: Sale) => Partial<Sale>> = {
 }
 
 /** Stands where a store shows its own sheet, and answers with one of the commands. */
-export type AskForCommand = (question: string, commands: string[]) => Promise<string>
+type AskForCommand = (question: string, commands: string[]) => Promise<string>
 
 export function createFakeBilling(ask: AskForCommand): Billing {
   return {

@@ -10,7 +10,7 @@ export const CONTRACTORS = {
   plumber: { name: "Aydın Plumbing", trade: "Plumbing", contactEmail: "emre@aydin.test" },
 } satisfies Record<string, ContractorInput>
 
-export type Trade = keyof typeof CONTRACTORS
+type Trade = keyof typeof CONTRACTORS
 
 interface Fault {
   description: string

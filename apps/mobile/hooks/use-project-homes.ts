@@ -2,7 +2,7 @@ import { can } from "@fixvouch/domain"
 import type { Home } from "@/store/owner"
 import { useAccount } from "./use-session"
 
-export interface ProjectHome extends Home {
+interface ProjectHome extends Home {
   name: string
   hint: string
 }

@@ -14,7 +14,7 @@ export function photosOf({ photos }: ProjectLists, itemId: string, kind: Photo["
   return photosByItem(own, kind).get(itemId) ?? []
 }
 
-export interface Slide {
+interface Slide {
   picture: DevicePicture
   kind: Photo["kind"]
   /** Set unless the picture is a submission's evidence, which nobody can change. */

@@ -7,7 +7,7 @@ import { startPhone } from "../support/phone"
 
 export const DAY = milliseconds({ days: 1 })
 
-export type Stage = Awaited<ReturnType<typeof startStage>>
+type Stage = Awaited<ReturnType<typeof startStage>>
 export type World = Awaited<ReturnType<typeof createWorld>>
 
 /** The real backend on a clock that moves only between steps, so that "later" is exact. */

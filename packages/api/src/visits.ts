@@ -12,7 +12,7 @@ import { id } from "./endpoint"
 const visitPhotoSchema = z.object({
   /** The marked copy where there is one. Null while the file is still on a phone. */
   key: z.string().nullable(),
-  /** The photo without its marks, if it has any. */
+  /** The original, where the photo is marked up. */
   originalKey: z.string().nullable(),
 })
 export type VisitPhoto = z.infer<typeof visitPhotoSchema>
