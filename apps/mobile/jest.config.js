@@ -22,6 +22,13 @@ function project(platform) {
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/tests/support/native-modules.ts"],
+    // The app's own code is tested as it ships, through the React Compiler.
+    transform: {
+      "/apps/mobile/(?!tests/|node_modules/).+\\.tsx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
