@@ -62,7 +62,8 @@ test("a link is offered only the extensions that make it last longer", () => {
 })
 
 test("the shared text names the site, the work and the last day, and ends with the address", () => {
-  expect(shareText("Harbour View", shared({}))).toBe(
+  const expiresAt = new Date(2027, 2, 8, 12).toISOString()
+  expect(shareText("Harbour View", shared({ expiresAt }))).toBe(
     "Harbour View: 2 items for you. Open the link to see the work and send your photos by 8 Mar 2027.\nhttps://example.com/link#token",
   )
 })
