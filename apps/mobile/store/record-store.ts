@@ -30,7 +30,7 @@ interface StoreState {
 }
 
 /** What one write does to a project. Putting its `project` row makes a new one. */
-export interface Update {
+interface Update {
   put?: Row[]
   remove?: string[]
   summary?: Partial<ProjectSummary>
