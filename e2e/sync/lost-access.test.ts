@@ -4,6 +4,7 @@ import { editOf } from "../../apps/backend/tests/support/changes"
 import { serverForFile } from "../../apps/backend/tests/support/vitest"
 import { saveDraft } from "../../apps/mobile/store/item-actions"
 import { keepPhotos } from "../../apps/mobile/store/project-actions"
+import { leaveProject } from "../../apps/mobile/sync/lost-access"
 import { companySite } from "./support/site"
 
 const server = await serverForFile()
@@ -36,6 +37,14 @@ test("a removed member keeps her own unsent work, and nobody else's", async () =
   await company.remove(manager)
   await phone.sync.records()
   expect((await phone.lists(projectId)).items).toMatchObject([{ description: "Mine" }])
+  expect(phone.disk.files.size).toBe(3)
+})
+
+test("a photo that is being saved as she loses access stays, with its files", async () => {
+  const { phone, projectId } = await companySite(server)
+  const [item] = (await phone.lists(projectId)).items
+  await Promise.all([phone.addPhoto(projectId, item.id), leaveProject(phone.project(projectId))])
+  expect((await phone.lists(projectId)).photos).toHaveLength(1)
   expect(phone.disk.files.size).toBe(3)
 })
 

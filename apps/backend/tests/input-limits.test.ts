@@ -69,7 +69,7 @@ test("a caller that sends everything first and keeps no connection gets its refu
   const socket = connect(Number(server.variables.PORT), "127.0.0.1").on("error", () => {})
   const headers = ["Host: fixvouch", "Connection: close", `Content-Length: ${body.length}`]
   socket.write(["POST /api/media HTTP/1.1", ...headers, "", ""].join("\r\n"))
-  await promisify(socket.write).call(socket, body)
+  await promisify(socket.write.bind(socket))(body)
 
   expect(await text(socket)).toMatch(/^HTTP\/1.1 400/)
 })

@@ -20,9 +20,9 @@ export async function addPhoto(
   newDraft?: Partial<ItemInput>,
 ): Promise<string> {
   const { store } = project
-  const localPath = await store.photos.adopt(project.id, uris)
   const id = store.newId()
-  await store.update(project.id, (rows) => {
+  await store.update(project.id, async (rows) => {
+    const localPath = await store.photos.adopt(project.id, uris)
     const row = newPhotoRow(project, { id, itemId, kind, width, height }, localPath)
     if (newDraft && !rows.get(itemId)) {
       return { put: [newDraftRow(store, itemId, newDraft), { ...row, draft: true }] }
@@ -48,16 +48,16 @@ export function withDeletion(store: RecordStore, row: PhotoRow): PhotoRow {
   return withEdit(store, unmarked, { deletedAt: store.now().toISOString() })
 }
 
-export async function saveMarkup(
+export function saveMarkup(
   { store, id }: ProjectRef,
   photoId: string,
   marks: Mark[],
   flattened: ImageUris,
 ): Promise<void> {
-  const path = await store.photos.adopt(id, flattened)
-  await store.update(id, (rows) => ({
-    put: [withMarkup(store, rows.require("photo", photoId), marks, path)],
-  }))
+  return store.update(id, async (rows) => {
+    const path = await store.photos.adopt(id, flattened)
+    return { put: [withMarkup(store, rows.require("photo", photoId), marks, path)] }
+  })
 }
 
 export function clearMarkup({ store, id }: ProjectRef, photoId: string): Promise<void> {

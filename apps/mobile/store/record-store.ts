@@ -89,7 +89,6 @@ export class RecordStore {
     return this.read(projectId, async (rows) => {
       const summary = this.summary(projectId)
       if (!summary || this.isOpen(projectId)) return
-      // Before a screen can add one, no new file is on its way to a record.
       if (summary.unreadable === 0) await this.photos.keepOnlyNamed(projectId, rows.lists())
       this.state.setState(({ opened }) => ({ opened: { ...opened, [projectId]: rows.lists() } }))
     })
@@ -106,8 +105,12 @@ export class RecordStore {
     return this.inTurn(async () => reader(await this.load(projectId)))
   }
 
-  update(projectId: string, decide: (rows: ProjectRows) => Update): Promise<void> {
-    return this.read(projectId, (rows) => this.write(projectId, rows, decide(rows)))
+  /** `decide` moves in the files that the new rows name, so that no clean-up comes between. */
+  update(
+    projectId: string,
+    decide: (rows: ProjectRows) => Update | Promise<Update>,
+  ): Promise<void> {
+    return this.read(projectId, async (rows) => this.write(projectId, rows, await decide(rows)))
   }
 
   /** `unless` is asked in the queue, so it sees every edit made before. False if it said no. */
