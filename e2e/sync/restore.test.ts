@@ -76,6 +76,38 @@ test("a lost edit does not beat one made since the restore", async () => {
   expect((await onServer()).items).toMatchObject([{ notes: "Since the restore" }])
 })
 
+test("a lost edit leaves alone an earlier one to another field, which it never saw", async () => {
+  const { user, phone, projectId, itemId, onServer } = await syncedSite(server)
+  const tablet = await phoneOf(server, user)
+  await tablet.sync.records()
+  const restore = await backUp(server)
+  server.moveClock({ hours: 1 })
+  await editItems(tablet.project(projectId), [itemId], { notes: "Written offline" })
+  server.moveClock({ hours: 1 })
+  await editItems(phone.project(projectId), [itemId], { priority: "high" })
+  await phone.sync.records()
+
+  await restore()
+  await tablet.sync.records()
+  await phone.sync.records()
+
+  expect((await onServer()).items).toMatchObject([{ notes: "Written offline", priority: "high" }])
+})
+
+test("a lost edit arrives although another field was edited since the restore", async () => {
+  const { user, phone, projectId, itemId, onServer } = await syncedSite(server)
+  const restore = await backUp(server)
+  server.moveClock({ hours: 1 })
+  await editItems(phone.project(projectId), [itemId], { priority: "high" })
+  await phone.sync.records()
+
+  await restore()
+  await user.push(projectId, editOf({ type: "item", id: itemId }, { notes: "Since the restore" }))
+  await phone.sync.records()
+
+  expect((await onServer()).items).toMatchObject([{ notes: "Since the restore", priority: "high" }])
+})
+
 test("the round after an edit notices a restore too", async () => {
   const { phone, projectId, itemId, onServer } = await syncedSite(server)
   const restore = await backUp(server)

@@ -22,6 +22,8 @@ interface Editable<Type, Stored, Values> {
   edits: Edit<Values>[]
   /** Why the server would not take the edits. */
   refusal?: Problem
+  /** For each field that the device has seen change, the record's `updatedAt` at the time. */
+  changedAt?: Record<string, string>
 }
 
 export type ProjectRow = Editable<"project", Project, ProjectValues>

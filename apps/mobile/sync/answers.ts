@@ -4,6 +4,7 @@ import type { Change, ProjectRecords } from "@fixvouch/domain"
 import { withEdits, withMarkupKey, withoutFields } from "../store/edits"
 import type { ProjectRows } from "../store/project-rows"
 import { type EditableRow, isEditable, type PhotoRow, type Row } from "../store/rows"
+import { withChangeTimes } from "./change-times"
 import { changeOf } from "./outbox"
 
 /** Rows with the server's new copies, and the unsent edits still laid over them. */
@@ -23,7 +24,9 @@ export function withRecords(rows: ProjectRows, records: ProjectRecords): Map<str
   }
   for (const record of records.submissions) received.push({ type: "submission", record })
   for (const record of records.events) received.push({ type: "event", record })
-  return new Map(received.map((row) => [row.record.id, row]))
+  return new Map(
+    received.map((row) => [row.record.id, withChangeTimes(row, rows.get(row.record.id))]),
+  )
 }
 
 /** Drops the edits that the server took, but none made since. Refused ones stay, with the reason. */

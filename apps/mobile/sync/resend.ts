@@ -3,7 +3,7 @@
 // own, so they cannot be sent again, but a contractor's photos are, where the device has them.
 import { type Api, hasCode } from "@fixvouch/api"
 import type { Edit } from "@fixvouch/domain"
-import { withChanges } from "../store/edits"
+import { withEdit } from "../store/edits"
 import * as make from "../store/new-rows"
 import { withMarkup } from "../store/photo-actions"
 import { imageOf } from "../store/photo-folder"
@@ -13,6 +13,7 @@ import { type EditableRow, isEditable, type PhotoRow, type Row } from "../store/
 import { shownPhoto } from "../store/shown"
 import { mayHoldLostWork } from "../store/summary"
 import { withRecords } from "./answers"
+import { valuesOf } from "./change-times"
 import { pullPages } from "./exchange"
 
 interface Resend extends ProjectRef {
@@ -57,23 +58,29 @@ async function pullAfresh(api: Api, projectId: string) {
   return { onServer, cursor }
 }
 
-/** The server's row or a new one, then an edit for what was lost, then the edits not yet sent. */
+/** The server's row or a new one, then an edit for each lost value, then the edits not yet sent. */
 function mend(resend: Resend, local: EditableRow, server?: EditableRow): EditableRow {
   if (!server && local.record.version === 0) return local
 
   let row = server ?? recreate(resend, local)
-  const lostAt = isAhead(local, row) ? resend.onDeviceClock(local.record.updatedAt) : undefined
-  if (lostAt) {
-    const [edited] = withChanges(resend.store, row, valuesOf(row), valuesOf(local), +lostAt)
-    row = edited ?? row
+  const lostAt = (field: string) => {
+    // A value that the device never saw change may be as old as the record.
+    const instant = local.changedAt?.[field] ?? (isAhead(local, server) && local.record.createdAt)
+    return instant ? resend.onDeviceClock(instant) : undefined
   }
-  if (row.type === "photo" && local.type === "photo") row = withFiles(resend, row, local, lostAt)
-  return followedBy(row, local.edits)
+  for (const [field, value] of Object.entries(valuesOf(local))) {
+    const at = value !== valuesOf(row)[field] && lostAt(field)
+    if (at) row = withEdit(resend.store, row, { [field]: value }, +at)
+  }
+  if (row.type === "photo" && local.type === "photo") {
+    row = withFiles(resend, row, local, lostAt("markup"))
+  }
+  return followedBy({ ...row, changedAt: local.changedAt }, local.edits)
 }
 
-/** Whether the server once gave the device a later copy of the record than the one it has now. */
-function isAhead({ record: local }: EditableRow, { record: server }: EditableRow): boolean {
-  return local.version > 0 && (local.version > server.version || local.updatedAt > server.updatedAt)
+/** Whether the server once gave the device a later copy of the record than any that it has now. */
+function isAhead({ record }: EditableRow, server?: EditableRow): boolean {
+  return !server || (record.version > 0 && record.updatedAt > server.record.updatedAt)
 }
 
 function recreate(resend: Resend, { type, record }: EditableRow): EditableRow {
@@ -87,19 +94,6 @@ function recreate(resend: Resend, { type, record }: EditableRow): EditableRow {
       return make.newItemRow(resend, record, {}, createdAt)
     case "photo":
       return make.newPhotoRow(resend, record, undefined, createdAt)
-  }
-}
-
-function valuesOf({ type, record }: EditableRow) {
-  switch (type) {
-    case "project":
-      return make.projectValues(record)
-    case "contractor":
-      return make.contractorValues(record)
-    case "item":
-      return make.itemValues(record)
-    case "photo":
-      return { deletedAt: record.deletedAt }
   }
 }
 
