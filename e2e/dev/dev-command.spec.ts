@@ -20,7 +20,7 @@ function runDev(variables) {
     output: () => output,
     ended,
     /** A terminal signals the whole process group. */
-    pressCtrlC: () => command.stdout.readable && process.kill(-command.pid, "SIGINT"),
+    pressCtrlC: () => command.stdout.readable && process.kill(-Number(command.pid), "SIGINT"),
   }
 }
 
