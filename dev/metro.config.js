@@ -4,6 +4,9 @@ const { withUniwindConfig } = require("uniwind/metro")
 
 const config = getDefaultConfig(__dirname)
 
+// All checkouts share one cache, and compiled files hold their own folder.
+config.cacheVersion = __dirname
+
 // The browser preview never opens expo-sqlite, but its web build must still resolve.
 config.resolver.assetExts.push("wasm")
 
