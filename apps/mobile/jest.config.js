@@ -1,3 +1,7 @@
+const path = require("node:path")
+
+const COMMONJS_ICONS = path.dirname(require.resolve("lucide-react-native/icons"))
+
 // These ship JSX, TypeScript or ES modules.
 const UNCOMPILED = [
   "@?react-native",
@@ -33,7 +37,7 @@ function project(platform) {
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
       "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
-      "^lucide-react-native$": require.resolve("lucide-react-native"),
+      "^lucide-react-native/icons/(.*)$": `${COMMONJS_ICONS}/$1`,
       // The preset's XHR sends nothing, so the tests reach the server through axios's Node build.
       "^axios$": require.resolve("axios"),
     },

@@ -7,7 +7,7 @@ import {
   type LucideIcon,
   RotateCcw,
   Send,
-} from "lucide-react-native"
+} from "@/components/ui/icons"
 import { useBulkActions } from "./use-bulk-actions"
 import type { OpenProject } from "./use-project"
 

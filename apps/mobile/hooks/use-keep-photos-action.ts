@@ -1,6 +1,6 @@
 import { hasCode } from "@fixvouch/api"
-import { CloudDownload, CloudOff } from "lucide-react-native"
 import type { MenuAction } from "@/components/ui"
+import { CloudDownload, CloudOff } from "@/components/ui/icons"
 import { notify } from "@/lib/notify"
 import { keepPhotos } from "@/store/project-actions"
 import type { OpenProject } from "./use-project"

@@ -1,7 +1,7 @@
 import { countOf } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { ArchiveRestore, Camera, Pencil, RotateCw, Sparkles, Trash2 } from "lucide-react-native"
 import { type MenuAction, useConfirm } from "@/components/ui"
+import { ArchiveRestore, Camera, Pencil, RotateCw, Sparkles, Trash2 } from "@/components/ui/icons"
 import type { Holdup, UnsentWork } from "@/lib/holdups"
 import { notify } from "@/lib/notify"
 import { discardUnsent } from "@/store/discard"

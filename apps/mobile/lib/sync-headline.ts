@@ -1,5 +1,5 @@
 import { formatInstant } from "@fixvouch/domain"
-import { CloudAlert, CloudCheck, CloudOff, CloudUpload, Smartphone } from "lucide-react-native"
+import { CloudAlert, CloudCheck, CloudOff, CloudUpload, Smartphone } from "@/components/ui/icons"
 import { awaitsSync, type ProjectSummary } from "@/store/summary"
 import type { SyncState } from "@/sync/sync"
 import { syncStanding } from "./sync-standing"

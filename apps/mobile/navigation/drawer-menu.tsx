@@ -1,10 +1,10 @@
 import { countOf } from "@fixvouch/domain"
 import type { DrawerContentComponentProps } from "@react-navigation/drawer"
 import { Image } from "expo-image"
-import { Building2, FolderOpen, RefreshCw, Settings } from "lucide-react-native"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Avatar, Badge, Button, ListRow, Text } from "@/components/ui"
+import { Building2, FolderOpen, RefreshCw, Settings } from "@/components/ui/icons"
 import { useAccount } from "@/hooks/use-session"
 import type { Routes } from "./routes"
 

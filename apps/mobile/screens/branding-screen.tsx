@@ -1,7 +1,7 @@
-import { Lock } from "lucide-react-native"
 import { ProjectGate } from "@/components/project/project-gate"
 import { BrandingForm } from "@/components/report/branding-form"
 import { EmptyState, Screen } from "@/components/ui"
+import { Lock } from "@/components/ui/icons"
 import { useBrand } from "@/hooks/use-brand"
 import type { OpenProject } from "@/hooks/use-project"
 import type { ScreenProps } from "@/navigation/routes"

@@ -1,6 +1,5 @@
 import { endpoints, hasCode } from "@fixvouch/api"
 import { companyNameInput, ROLE_LABELS } from "@fixvouch/domain"
-import { Building2, Plus } from "lucide-react-native"
 import { useState } from "react"
 import { InvitationCard } from "@/components/company/invitation-card"
 import {
@@ -14,6 +13,7 @@ import {
   NameSheet,
   ScrollScreen,
 } from "@/components/ui"
+import { Building2, Plus } from "@/components/ui/icons"
 import { useChangeAccount } from "@/hooks/use-change-account"
 import { useFreshAccount } from "@/hooks/use-fresh-account"
 import { useAccount } from "@/hooks/use-session"

@@ -1,11 +1,11 @@
 import { PHOTO_KINDS } from "@fixvouch/domain"
-import { X } from "lucide-react-native"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Darkroom } from "@/components/photo/darkroom"
 import { ProjectGate } from "@/components/project/project-gate"
 import { ComparePane } from "@/components/review/compare-pane"
 import { IconButton, Screen } from "@/components/ui"
+import { X } from "@/components/ui/icons"
 import { evidenceOf, SIDE_NAMES } from "@/lib/evidence"
 import type { ScreenProps } from "@/navigation/routes"
 

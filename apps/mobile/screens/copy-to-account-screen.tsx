@@ -1,6 +1,5 @@
 import { countOf, progressOf } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { CloudCheck, CloudUpload, Images, Link2, Smartphone } from "lucide-react-native"
 import { useEffect, useEffectEvent } from "react"
 import { View } from "react-native"
 import { ProjectGate } from "@/components/project/project-gate"
@@ -15,6 +14,7 @@ import {
   ScrollScreen,
   useConfirm,
 } from "@/components/ui"
+import { CloudCheck, CloudUpload, Images, Link2, Smartphone } from "@/components/ui/icons"
 import { useCopyToAccount } from "@/hooks/use-copy-to-account"
 import { type OpenProject, useProject } from "@/hooks/use-project"
 import { useAccount } from "@/hooks/use-session"

@@ -1,7 +1,6 @@
 import type { Link } from "@fixvouch/api"
 import { can, isLive } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { Link2, Plus } from "lucide-react-native"
 import { RefreshControl } from "react-native"
 import { LinkRow } from "@/components/links/link-row"
 import { LiveLink } from "@/components/links/live-link"
@@ -14,6 +13,7 @@ import {
   QueryState,
   ScrollScreen,
 } from "@/components/ui"
+import { Link2, Plus } from "@/components/ui/icons"
 import { useLinks } from "@/hooks/use-links"
 import type { OpenProject } from "@/hooks/use-project"
 import { useRefreshControl } from "@/hooks/use-pull-to-refresh"

@@ -1,6 +1,5 @@
 import { countOf } from "@fixvouch/domain"
 import { DrawerActions } from "@react-navigation/native"
-import { Menu, Plus } from "lucide-react-native"
 import { FlatList, View } from "react-native"
 import { NoProjects } from "@/components/project/no-projects"
 import { ProjectRow } from "@/components/project/project-row"
@@ -14,6 +13,7 @@ import {
   Separator,
   Text,
 } from "@/components/ui"
+import { Menu, Plus } from "@/components/ui/icons"
 import { usePlan } from "@/hooks/use-plan"
 import { useProjectHomes } from "@/hooks/use-project-homes"
 import { useProjectTab } from "@/hooks/use-project-tab"

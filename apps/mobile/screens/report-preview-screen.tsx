@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query"
 import { fromByteArray } from "base64-js"
-import { FileText, Share } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { useStore } from "zustand"
 import PdfViewer from "@/components/report/viewer/pdf-viewer"
 import { Button, EmptyState, Screen, Spinner } from "@/components/ui"
+import { FileText, Share } from "@/components/ui/icons"
 import { useServices } from "@/hooks/use-device"
 import { type FinishedReport, finishedReport } from "@/lib/report/finished-report"
 

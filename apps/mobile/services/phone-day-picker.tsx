@@ -1,10 +1,10 @@
 import { dayOf } from "@fixvouch/domain"
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { parseISO } from "date-fns"
-import { CalendarDays } from "lucide-react-native"
 import { useState } from "react"
 import { Platform, View } from "react-native"
 import { Button, ListRow } from "@/components/ui"
+import { CalendarDays } from "@/components/ui/icons"
 import type { DayPickerProps } from "./services"
 
 // Android's own range. iOS has none, and would offer years that a due date cannot have.

@@ -1,8 +1,8 @@
-import { Images } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Button, Touchable } from "@/components/ui"
+import { Images } from "@/components/ui/icons"
 import { cn } from "@/lib/cn"
 
 interface CameraControlsProps {

@@ -1,11 +1,11 @@
 import { useIsFocused } from "@react-navigation/native"
 import { CameraView } from "expo-camera"
 import { openSettings } from "expo-linking"
-import { CameraOff } from "lucide-react-native"
 import { type ComponentProps, useEffect, useRef, useState } from "react"
 import { ScrollView, View } from "react-native"
 import { Stage } from "@/components/photo/stage"
 import { EmptyState } from "@/components/ui"
+import { CameraOff } from "@/components/ui/icons"
 import { useCameraAccess } from "@/hooks/use-camera-access"
 import { notify } from "@/lib/notify"
 

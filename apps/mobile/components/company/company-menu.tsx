@@ -1,9 +1,9 @@
 import { type Company, endpoints } from "@fixvouch/api"
 import { can, companyNameInput } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { EllipsisVertical, LogOut, Pencil, Trash2 } from "lucide-react-native"
 import { useState } from "react"
 import { IconButton, MenuSheet, NameSheet, Spinner, useConfirm } from "@/components/ui"
+import { EllipsisVertical, LogOut, Pencil, Trash2 } from "@/components/ui/icons"
 import { useChangeAccount } from "@/hooks/use-change-account"
 
 interface CompanyMenuProps {

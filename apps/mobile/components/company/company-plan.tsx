@@ -1,8 +1,8 @@
 import type { Company } from "@fixvouch/api"
 import { can } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { Crown, Gauge } from "lucide-react-native"
 import { Banner } from "@/components/ui"
+import { Crown, Gauge } from "@/components/ui/icons"
 import { describeUsage } from "@/lib/plan-text"
 
 interface CompanyPlanProps {

@@ -1,8 +1,8 @@
 import { type Account, endpoints } from "@fixvouch/api"
 import { ROLE_DESCRIPTIONS, ROLE_LABELS } from "@fixvouch/domain"
-import { Mail } from "lucide-react-native"
 import { View } from "react-native"
 import { Badge, Button, Text } from "@/components/ui"
+import { Mail } from "@/components/ui/icons"
 import { useChangeAccount } from "@/hooks/use-change-account"
 
 interface InvitationCardProps {

@@ -1,8 +1,8 @@
 import { can, type Project, ROLE_LABELS } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { Building2 } from "lucide-react-native"
 import { useState } from "react"
 import { Button, EmptyState, RadioRow, Sheet, Text } from "@/components/ui"
+import { Building2 } from "@/components/ui/icons"
 import { useMoveProject } from "@/hooks/use-move-project"
 import { useAccount } from "@/hooks/use-session"
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import { Camera, Check } from "lucide-react-native"
 import { MenuSheet } from "@/components/ui"
+import { Camera, Check } from "@/components/ui/icons"
 import { useCloseOnSite } from "@/hooks/use-close-on-site"
 import type { OpenProject } from "@/hooks/use-project"
 

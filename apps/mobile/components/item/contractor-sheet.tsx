@@ -1,8 +1,8 @@
 import { currentContractors, NO_CONTRACTOR } from "@fixvouch/domain"
-import { Pencil, Plus } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { Button, ChoiceSheet } from "@/components/ui"
+import { Pencil, Plus } from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 import { ContractorFormSheet } from "./contractor-form-sheet"
 

@@ -1,7 +1,7 @@
 import { formatDay } from "@fixvouch/domain"
-import { CalendarDays } from "lucide-react-native"
 import { useState } from "react"
 import { Chip, ChipRow, Field } from "@/components/ui"
+import { CalendarDays } from "@/components/ui/icons"
 import { useToday } from "@/hooks/use-today"
 import { quickDueDates } from "@/lib/due-dates"
 import { DueDateSheet } from "./due-date-sheet"

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import { Camera, Images, PenLine } from "lucide-react-native"
 import { View } from "react-native"
 import { TakenPhotos } from "@/components/photo/taken-photos"
 import { Chip, ChipRow } from "@/components/ui"
+import { Camera, Images, PenLine } from "@/components/ui/icons"
 import type { PhotoIntake } from "@/hooks/use-photo-intake"
 import type { CaptureParams } from "@/navigation/routes"
 

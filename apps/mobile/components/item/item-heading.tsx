@@ -1,7 +1,7 @@
 import { isOverdue, type Item } from "@fixvouch/domain"
-import { Clock, CloudUpload, MapPin } from "lucide-react-native"
 import { View } from "react-native"
 import { Badge, Icon, StatusBadge, Text } from "@/components/ui"
+import { Clock, CloudUpload, MapPin } from "@/components/ui/icons"
 import { useToday } from "@/hooks/use-today"
 
 /** A description longer than this is set as a paragraph, not as a title. */

@@ -6,6 +6,9 @@ import {
   NO_COMPLETION_PHOTOS,
   type Tone,
 } from "@fixvouch/domain"
+import { View } from "react-native"
+import { PhotoGrid } from "@/components/photo/photo-grid"
+import { Badge, Icon, ListSection, Text, TONES } from "@/components/ui"
 import {
   Camera,
   Check,
@@ -16,10 +19,7 @@ import {
   RotateCcw,
   Send,
   Undo2,
-} from "lucide-react-native"
-import { View } from "react-native"
-import { PhotoGrid } from "@/components/photo/photo-grid"
-import { Badge, Icon, ListSection, Text, TONES } from "@/components/ui"
+} from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 import { cn } from "@/lib/cn"
 import { PHOTO_NAMES, photosOf } from "@/lib/item-photos"

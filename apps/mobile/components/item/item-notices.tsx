@@ -1,7 +1,7 @@
 import { formatDay, type Item } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { Trash2, Undo2 } from "lucide-react-native"
 import { Banner } from "@/components/ui"
+import { Trash2, Undo2 } from "@/components/ui/icons"
 import type { Unsent } from "@/store/unsent"
 
 interface ItemNoticesProps {

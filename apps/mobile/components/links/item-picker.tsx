@@ -9,10 +9,10 @@ import {
   photosByItem,
 } from "@fixvouch/domain"
 import { FlashList } from "@shopify/flash-list"
-import { ListChecks, SearchX } from "lucide-react-native"
 import { type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { Chip, EmptyState, SearchField, Text } from "@/components/ui"
+import { ListChecks, SearchX } from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 import { ItemChoice } from "./item-choice"
 

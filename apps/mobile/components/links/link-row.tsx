@@ -6,6 +6,8 @@ import {
   LINK_STATE_LABELS,
   LINK_STATE_TONES,
 } from "@fixvouch/domain"
+import { Pressable, View } from "react-native"
+import { Badge, Icon, ProgressBar, Spinner, Text } from "@/components/ui"
 import {
   CalendarClock,
   Ellipsis,
@@ -13,9 +15,7 @@ import {
   EyeOff,
   KeyRound,
   type LucideIcon,
-} from "lucide-react-native"
-import { Pressable, View } from "react-native"
-import { Badge, Icon, ProgressBar, Spinner, Text } from "@/components/ui"
+} from "@/components/ui/icons"
 import { cn } from "@/lib/cn"
 
 interface LinkRowProps {

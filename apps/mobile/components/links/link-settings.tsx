@@ -1,7 +1,7 @@
 import { countOf, type LinkChoices } from "@fixvouch/domain"
-import { CalendarClock, HardHat, KeyRound } from "lucide-react-native"
 import { ContractorSheet } from "@/components/item/contractor-sheet"
 import { ListRow, Separator } from "@/components/ui"
+import { CalendarClock, HardHat, KeyRound } from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 import { ExpirySheet } from "./expiry-sheet"
 import { PinSheet } from "./pin-sheet"

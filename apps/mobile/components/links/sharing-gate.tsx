@@ -1,9 +1,9 @@
 import { can } from "@fixvouch/domain"
 import { StackActions, useNavigation } from "@react-navigation/native"
-import { CloudUpload, Eye } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { ProjectGate } from "@/components/project/project-gate"
 import { EmptyState, ScrollScreen } from "@/components/ui"
+import { CloudUpload, Eye } from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 
 interface SharingGateProps {

@@ -1,7 +1,7 @@
 import { MARK_COLORS, type MarkColor } from "@fixvouch/domain"
-import { Circle, type LucideIcon, MoveUpRight, Signature, Type, Undo2 } from "lucide-react-native"
 import { View } from "react-native"
 import { Icon, IconButton, Text, Touchable } from "@/components/ui"
+import { Circle, type LucideIcon, MoveUpRight, Signature, Type, Undo2 } from "@/components/ui/icons"
 import { cn } from "@/lib/cn"
 import { INKS, type Tool } from "@/lib/marks"
 

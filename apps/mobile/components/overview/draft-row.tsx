@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import { Pencil } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { Badge, Text } from "@/components/ui"
+import { Pencil } from "@/components/ui/icons"
 import type { Draft } from "@/store/rows"
 
 interface DraftRowProps {

@@ -1,8 +1,8 @@
 import { formatDay, isOverdue, type Item, PRIORITY_LABELS } from "@fixvouch/domain"
-import { CloudAlert, CloudUpload, Flag } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { Pressable, View } from "react-native"
 import { Badge, Checkbox, StatusBadge, Text } from "@/components/ui"
+import { CloudAlert, CloudUpload, Flag } from "@/components/ui/icons"
 import type { Unsent } from "@/store/unsent"
 
 const SYNC_BADGES = {

@@ -1,8 +1,8 @@
 import type { Grouping } from "@fixvouch/domain"
-import { Layers, ListChecks } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { type Choice, ChoiceSheet, IconButton, SearchField } from "@/components/ui"
+import { Layers, ListChecks } from "@/components/ui/icons"
 import type { ItemView } from "@/hooks/use-item-view"
 
 const GROUPINGS: Choice<Grouping>[] = [

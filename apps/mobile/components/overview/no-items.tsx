@@ -1,6 +1,6 @@
 import { can } from "@fixvouch/domain"
-import { Camera, ClipboardList, SearchX } from "lucide-react-native"
 import { EmptyState, SkeletonRows } from "@/components/ui"
+import { Camera, ClipboardList, SearchX } from "@/components/ui/icons"
 import type { ItemView } from "@/hooks/use-item-view"
 import { useNewItem } from "@/hooks/use-new-item"
 import type { OpenProject } from "@/hooks/use-project"

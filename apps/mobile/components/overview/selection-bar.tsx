@@ -1,5 +1,11 @@
 import { allows, can, type Item } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
+import { useState } from "react"
+import { View } from "react-native"
+import { ContractorSheet } from "@/components/item/contractor-sheet"
+import { DueDateSheet } from "@/components/item/due-date-sheet"
+import { PrioritySheet } from "@/components/item/priority-sheet"
+import { Button, Icon, Text, Touchable, type TouchableProps } from "@/components/ui"
 import {
   ArchiveRestore,
   CalendarDays,
@@ -10,13 +16,7 @@ import {
   RotateCcw,
   Send,
   Trash2,
-} from "lucide-react-native"
-import { useState } from "react"
-import { View } from "react-native"
-import { ContractorSheet } from "@/components/item/contractor-sheet"
-import { DueDateSheet } from "@/components/item/due-date-sheet"
-import { PrioritySheet } from "@/components/item/priority-sheet"
-import { Button, Icon, Text, Touchable, type TouchableProps } from "@/components/ui"
+} from "@/components/ui/icons"
 import { useBulkActions } from "@/hooks/use-bulk-actions"
 import type { OpenProject } from "@/hooks/use-project"
 import { cn } from "@/lib/cn"

@@ -1,7 +1,7 @@
-import { CameraOff } from "lucide-react-native"
 import { View } from "react-native"
 import { Photo } from "@/components/photo/photo"
 import { Icon, Text } from "@/components/ui"
+import { CameraOff } from "@/components/ui/icons"
 import type { DevicePhoto } from "@/store/shown"
 
 interface ThumbnailProps {

@@ -1,5 +1,5 @@
-import { ImageOff } from "lucide-react-native"
 import { EmptyState, Screen } from "@/components/ui"
+import { ImageOff } from "@/components/ui/icons"
 
 /** A colleague can delete a photo while it is open here. */
 export function PhotoGone() {

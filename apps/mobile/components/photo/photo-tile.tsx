@@ -1,6 +1,6 @@
-import { RotateCw } from "lucide-react-native"
 import { View } from "react-native"
 import { Badge, Touchable } from "@/components/ui"
+import { RotateCw } from "@/components/ui/icons"
 import { useSendAll } from "@/hooks/use-send-all"
 import type { DevicePicture } from "@/store/photo-folder"
 import type { DevicePhoto } from "@/store/shown"

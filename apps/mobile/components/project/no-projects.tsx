@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import { Archive, Building2, CloudOff, FolderOpen, LogIn } from "lucide-react-native"
 import { EmptyState, SkeletonRows } from "@/components/ui"
+import { Archive, Building2, CloudOff, FolderOpen, LogIn } from "@/components/ui/icons"
 import { useSyncState } from "@/hooks/use-session"
 import type { ProjectTab } from "@/lib/project-tabs"
 

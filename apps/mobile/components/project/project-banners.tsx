@@ -1,7 +1,7 @@
 import { can, countOf } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { Archive, ClipboardCheck, CloudDownload } from "lucide-react-native"
 import { Banner } from "@/components/ui"
+import { Archive, ClipboardCheck, CloudDownload } from "@/components/ui/icons"
 import type { ProjectSummary } from "@/store/summary"
 
 interface ProjectBannersProps {

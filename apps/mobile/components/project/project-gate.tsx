@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
-import { CircleAlert, FolderX } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { EmptyState, Screen, SkeletonRows } from "@/components/ui"
+import { CircleAlert, FolderX } from "@/components/ui/icons"
 import { type OpenProject, useProject } from "@/hooks/use-project"
 
 interface ProjectGateProps {

@@ -1,5 +1,8 @@
 import { can } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
+import { useState } from "react"
+import { MoveToCompanySheet } from "@/components/company/move-to-company-sheet"
+import { IconButton, MenuSheet } from "@/components/ui"
 import {
   Building2,
   CloudUpload,
@@ -10,10 +13,7 @@ import {
   Pencil,
   Send,
   Trash2,
-} from "lucide-react-native"
-import { useState } from "react"
-import { MoveToCompanySheet } from "@/components/company/move-to-company-sheet"
-import { IconButton, MenuSheet } from "@/components/ui"
+} from "@/components/ui/icons"
 import { useDeleteProject } from "@/hooks/use-delete-project"
 import { useKeepPhotosAction } from "@/hooks/use-keep-photos-action"
 import { useOpenPortal } from "@/hooks/use-open-portal"

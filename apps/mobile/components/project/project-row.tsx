@@ -1,7 +1,7 @@
 import { progressOf } from "@fixvouch/domain"
-import { ChevronRight, CloudAlert } from "lucide-react-native"
 import { Pressable, View } from "react-native"
 import { Badge, Icon, ProgressBar, Text } from "@/components/ui"
+import { ChevronRight, CloudAlert } from "@/components/ui/icons"
 import { useAccount } from "@/hooks/use-session"
 import type { ProjectSummary } from "@/store/summary"
 

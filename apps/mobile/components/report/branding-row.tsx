@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native"
-import { Lock, Palette } from "lucide-react-native"
 import { Badge, ListRow } from "@/components/ui"
+import { Lock, Palette } from "@/components/ui/icons"
 import { useBrand } from "@/hooks/use-brand"
 import { usePlan } from "@/hooks/use-plan"
 import type { OpenProject } from "@/hooks/use-project"

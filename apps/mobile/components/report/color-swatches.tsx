@@ -1,6 +1,6 @@
-import { Check } from "lucide-react-native"
 import { View } from "react-native"
 import { Icon, Touchable } from "@/components/ui"
+import { Check } from "@/components/ui/icons"
 
 const SWATCHES = {
   Navy: "#1e3a5f",

@@ -1,8 +1,8 @@
 import { countOf } from "@fixvouch/domain"
 import { reportItems, type ReportOptions, reportPictures } from "@fixvouch/report"
-import { FileText } from "lucide-react-native"
 import { View } from "react-native"
 import { Button, ProgressBar, Text } from "@/components/ui"
+import { FileText } from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 import { useReportMaker } from "@/hooks/use-report-maker"
 

@@ -1,6 +1,6 @@
-import { ImagePlus } from "lucide-react-native"
 import { View } from "react-native"
 import { Button, Field } from "@/components/ui"
+import { ImagePlus } from "@/components/ui/icons"
 
 interface LogoFieldProps {
   hasLogo: boolean

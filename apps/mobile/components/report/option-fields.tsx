@@ -5,9 +5,9 @@ import {
   reportOptionsSchema,
   reportScopes,
 } from "@fixvouch/report"
-import { Check, HardHat, MapPin, Plus, Signature } from "lucide-react-native"
 import { View } from "react-native"
 import { Chip, ChipRow, Field, PillTabs, Separator, SwitchRow } from "@/components/ui"
+import { Check, HardHat, MapPin, Plus, Signature } from "@/components/ui/icons"
 import { ScopeRow } from "./scope-row"
 
 interface OptionFieldsProps {

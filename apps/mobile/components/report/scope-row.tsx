@@ -1,6 +1,6 @@
-import type { LucideIcon } from "lucide-react-native"
 import { useState } from "react"
 import { type Choice, ChoiceSheet, ListRow } from "@/components/ui"
+import type { LucideIcon } from "@/components/ui/icons"
 
 interface ScopeRowProps {
   icon: LucideIcon

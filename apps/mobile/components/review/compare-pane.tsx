@@ -1,8 +1,8 @@
-import { Maximize2 } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { PhotoPager } from "@/components/photo/photo-pager"
 import { Badge, IconButton } from "@/components/ui"
+import { Maximize2 } from "@/components/ui/icons"
 import type { DevicePicture } from "@/store/photo-folder"
 
 interface ComparePaneProps {

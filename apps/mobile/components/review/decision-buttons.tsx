@@ -1,8 +1,8 @@
 import type { PendingReview, Submission } from "@fixvouch/domain"
-import { Check, Undo2 } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { Button } from "@/components/ui"
+import { Check, Undo2 } from "@/components/ui/icons"
 import { useDecide } from "@/hooks/use-decide"
 import { ReturnSheet } from "./return-sheet"
 

@@ -1,7 +1,7 @@
-import { ImageOff, ZoomIn } from "lucide-react-native"
 import { ScrollView, View } from "react-native"
 import { Photo } from "@/components/photo/photo"
 import { Icon, Text, Touchable } from "@/components/ui"
+import { ImageOff, ZoomIn } from "@/components/ui/icons"
 import { cn } from "@/lib/cn"
 import type { DevicePicture } from "@/store/photo-folder"
 

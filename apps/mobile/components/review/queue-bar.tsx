@@ -1,8 +1,8 @@
 import type { PendingReview } from "@fixvouch/domain"
-import { ChevronLeft, ChevronRight } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { Chip, ChoiceSheet, IconButton } from "@/components/ui"
+import { ChevronLeft, ChevronRight } from "@/components/ui/icons"
 
 interface QueueBarProps {
   queue: PendingReview[]

@@ -7,8 +7,8 @@ import {
   STATUS_TONES,
   type Submission,
 } from "@fixvouch/domain"
-import { Eye, ImageOff } from "lucide-react-native"
 import { Banner, Button } from "@/components/ui"
+import { Eye, ImageOff } from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 import { evidenceOf } from "@/lib/evidence"
 import { DecisionButtons } from "./decision-buttons"

@@ -7,11 +7,11 @@ import {
   type Submission,
 } from "@fixvouch/domain"
 import { useNavigation } from "@react-navigation/native"
-import { HardHat, type LucideIcon, NotebookText, Undo2 } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 import { PhotoGrid } from "@/components/photo/photo-grid"
 import { Banner, Icon, ListRow, Separator, Text } from "@/components/ui"
+import { HardHat, type LucideIcon, NotebookText, Undo2 } from "@/components/ui/icons"
 import type { OpenProject } from "@/hooks/use-project"
 import { evidenceOf } from "@/lib/evidence"
 import { SideBySide } from "./side-by-side"

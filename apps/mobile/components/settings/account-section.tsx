@@ -1,8 +1,8 @@
 import { type Account, endpoints } from "@fixvouch/api"
 import { displayNameInput } from "@fixvouch/domain"
-import { Bell, UserRound } from "lucide-react-native"
 import { useState } from "react"
 import { ListRow, ListSection, NameSheet, SwitchRow } from "@/components/ui"
+import { Bell, UserRound } from "@/components/ui/icons"
 import { useChangeAccount } from "@/hooks/use-change-account"
 
 interface AccountSectionProps {

@@ -1,7 +1,7 @@
 import type { Account } from "@fixvouch/api"
 import { useNavigation } from "@react-navigation/native"
-import { CreditCard, Crown, ExternalLink, Gauge, RotateCcw } from "lucide-react-native"
 import { Icon, ListRow, ListSection, Spinner } from "@/components/ui"
+import { CreditCard, Crown, ExternalLink, Gauge, RotateCcw } from "@/components/ui/icons"
 import { useManageSubscription, useRestorePurchases, useStoreStatus } from "@/hooks/use-billing"
 import { describeRenewal, describeUsage, PERIODS, STORE_NAME } from "@/lib/plan-text"
 

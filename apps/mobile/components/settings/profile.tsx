@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
-import { UserRound } from "lucide-react-native"
 import { View } from "react-native"
 import { Avatar, Banner, Button, Intro, Text } from "@/components/ui"
+import { UserRound } from "@/components/ui/icons"
 import { useSyncState } from "@/hooks/use-session"
 
 /** Who is signed in, or the way to sign in. */

@@ -1,8 +1,8 @@
 import { useMutation } from "@tanstack/react-query"
-import { MailOpen } from "lucide-react-native"
 import { useState } from "react"
 import { View } from "react-native"
 import { Button, FormScreen, Intro, TextField } from "@/components/ui"
+import { MailOpen } from "@/components/ui/icons"
 import { useDevice } from "@/hooks/use-device"
 import { messageOf, notify } from "@/lib/notify"
 

@@ -1,9 +1,9 @@
 import { endpoints } from "@fixvouch/api"
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useMutation } from "@tanstack/react-query"
-import { Mail } from "lucide-react-native"
 import { useForm } from "react-hook-form"
 import { Button, FormScreen, FormTextField, Intro, Text } from "@/components/ui"
+import { Mail } from "@/components/ui/icons"
 import { useDevice } from "@/hooks/use-device"
 import { messageOf } from "@/lib/notify"
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native"
-import { CloudAlert, CloudCheck, CloudOff, CloudUpload, Smartphone } from "lucide-react-native"
 import { View } from "react-native"
 import { Badge, Touchable } from "@/components/ui"
+import { CloudAlert, CloudCheck, CloudOff, CloudUpload, Smartphone } from "@/components/ui/icons"
 import { useProjectSummaries } from "@/hooks/use-project-summaries"
 import { useSyncState } from "@/hooks/use-session"
 import { syncStanding } from "@/lib/sync-standing"

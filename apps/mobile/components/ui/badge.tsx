@@ -1,8 +1,8 @@
 import { type Status, STATUS_LABELS, STATUS_TONES, type Tone } from "@fixvouch/domain"
-import type { LucideIcon } from "lucide-react-native"
 import { View } from "react-native"
 import { cn } from "@/lib/cn"
 import { Icon } from "./icon"
+import type { LucideIcon } from "./icons"
 import { Text } from "./text"
 import { TONES } from "./tones"
 

@@ -1,6 +1,6 @@
-import type { LucideIcon } from "lucide-react-native"
 import { cn } from "@/lib/cn"
 import { Icon } from "./icon"
+import type { LucideIcon } from "./icons"
 import { Spinner } from "./spinner"
 import { Text } from "./text"
 import { Touchable, type TouchableProps } from "./touchable"

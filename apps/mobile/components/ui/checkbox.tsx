@@ -1,7 +1,7 @@
-import { Check } from "lucide-react-native"
 import { View } from "react-native"
 import { cn } from "@/lib/cn"
 import { Icon } from "./icon"
+import { Check } from "./icons"
 import { ListRow, type ListRowProps } from "./list"
 
 interface CheckboxProps {

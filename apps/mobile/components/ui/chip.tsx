@@ -1,8 +1,8 @@
-import { ChevronDown, type LucideIcon } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 import { cn } from "@/lib/cn"
 import { Icon } from "./icon"
+import { ChevronDown, type LucideIcon } from "./icons"
 import { Text } from "./text"
 import { Touchable, type TouchableProps } from "./touchable"
 

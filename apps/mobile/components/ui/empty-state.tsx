@@ -1,7 +1,7 @@
-import type { LucideIcon } from "lucide-react-native"
 import { View } from "react-native"
 import { Button } from "./button"
 import { Icon } from "./icon"
+import type { LucideIcon } from "./icons"
 import { Text } from "./text"
 
 interface EmptyStateProps {

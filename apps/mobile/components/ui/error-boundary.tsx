@@ -1,8 +1,8 @@
-import { TriangleAlert } from "lucide-react-native"
 import { Component, type PropsWithChildren } from "react"
 import { View } from "react-native"
 import { messageOf } from "@/lib/notify"
 import { EmptyState } from "./empty-state"
+import { TriangleAlert } from "./icons"
 import { Text } from "./text"
 
 interface State {

@@ -1,6 +1,6 @@
-import { ChevronDown } from "lucide-react-native"
 import { Fragment, type ReactElement, useState } from "react"
 import { Icon } from "./icon"
+import { ChevronDown } from "./icons"
 import { ListRow, Separator } from "./list"
 
 const AT_FIRST = 5

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native"
-import { ArrowLeft } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { View } from "react-native"
 import { IconButton } from "./button"
+import { ArrowLeft } from "./icons"
 import { Text } from "./text"
 
 export interface HeaderProps {

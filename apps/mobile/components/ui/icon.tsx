@@ -1,6 +1,6 @@
-import type { LucideIcon } from "lucide-react-native"
 import { View } from "react-native"
 import { useResolveClassNames } from "uniwind"
+import type { LucideIcon } from "./icons"
 
 interface IconProps {
   as: LucideIcon

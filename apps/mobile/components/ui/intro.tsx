@@ -1,6 +1,6 @@
-import type { LucideIcon } from "lucide-react-native"
 import { View } from "react-native"
 import { Icon } from "./icon"
+import type { LucideIcon } from "./icons"
 import { Text } from "./text"
 
 interface IntroProps {

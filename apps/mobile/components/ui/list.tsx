@@ -1,8 +1,8 @@
-import { ChevronRight, type LucideIcon } from "lucide-react-native"
 import { Children, Fragment, isValidElement, type ReactNode } from "react"
 import { Pressable, type PressableProps, View } from "react-native"
 import { cn } from "@/lib/cn"
 import { Icon } from "./icon"
+import { ChevronRight, type LucideIcon } from "./icons"
 import { Text } from "./text"
 
 export interface ListRowProps extends Omit<PressableProps, "children" | "style" | "className"> {

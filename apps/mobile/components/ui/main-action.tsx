@@ -1,7 +1,7 @@
-import type { LucideIcon } from "lucide-react-native"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { IconButton } from "./button"
+import type { LucideIcon } from "./icons"
 
 interface MainActionProps {
   label: string

@@ -1,10 +1,10 @@
 import { hasCode } from "@fixvouch/api"
 import type { UseQueryResult } from "@tanstack/react-query"
-import { CircleAlert, WifiOff } from "lucide-react-native"
 import type { ReactNode } from "react"
 import { messageOf } from "@/lib/notify"
 import { Banner } from "./banner"
 import { EmptyState } from "./empty-state"
+import { CircleAlert, WifiOff } from "./icons"
 import { SkeletonRows } from "./skeleton"
 
 interface QueryStateProps<Data> {

@@ -1,7 +1,7 @@
-import { Search, X } from "lucide-react-native"
 import { View } from "react-native"
 import { IconButton } from "./button"
 import { Icon } from "./icon"
+import { Search, X } from "./icons"
 import { Input } from "./input"
 
 interface SearchFieldProps {

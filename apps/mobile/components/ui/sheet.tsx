@@ -3,13 +3,13 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet"
-import { X } from "lucide-react-native"
 import { createContext, type ReactNode, useEffect } from "react"
 import { Keyboard, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useResolveClassNames } from "uniwind"
 import { useBackButton } from "@/hooks/use-back-button"
 import { IconButton } from "./button"
+import { X } from "./icons"
 import { SheetPortal } from "./sheet-host"
 import { Text } from "./text"
 

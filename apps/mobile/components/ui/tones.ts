@@ -1,5 +1,5 @@
 import type { Tone } from "@fixvouch/domain"
-import { CircleAlert, CircleCheck, Info, type LucideIcon, TriangleAlert } from "lucide-react-native"
+import { CircleAlert, CircleCheck, Info, type LucideIcon, TriangleAlert } from "./icons"
 
 /** The classes of each tone: a solid for dots and bars, a tint, and text that reads on the tint. */
 export const TONES: Record<Tone, { solid: string; tint: string; text: string; icon: LucideIcon }> =
