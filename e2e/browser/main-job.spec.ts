@@ -73,7 +73,7 @@ test("a defect is recorded, sent by link, fixed with evidence and accepted", asy
     await control(phone, /^Contractor/).click()
     await field(phone, "Contractor name").fill("Novak Tiling")
     await control(phone, "Save contractor").click()
-    await control(phone, /^Contractor.*Novak Tiling/).waitFor()
+    await control(phone, "Novak Tiling").waitFor()
     await control(phone, "Create link").click()
     await control(phone, "Copy link").click()
     await contractor.goto(await phone.evaluate(() => navigator.clipboard.readText()))
