@@ -15,7 +15,7 @@ const EXPLANATIONS: Record<Cause, { tone: Tone; title?: string; advice: string }
   role: { tone: "warning", advice: "This work syncs if an admin changes your role." },
   invalid: { tone: "danger", advice: "Put it right, and it syncs." },
   fileGone: { tone: "danger", advice: "Take the photo again, or discard it." },
-  failed: { tone: "danger", title: "Upload failed", advice: "It is tried again by itself." },
+  failed: { tone: "danger", title: "Upload failed", advice: "The app keeps trying too." },
   waiting: {
     tone: "neutral",
     title: "Waiting to sync",
