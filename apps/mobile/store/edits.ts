@@ -52,11 +52,10 @@ export function withChanges<R extends EditableRow>(
   row: R,
   shown: object,
   values: ValuesOf<R>,
-  at?: number,
 ): R[] {
   const current = new Map<string, unknown>(Object.entries(shown))
   const changed = Object.entries(values).filter(
     ([field, value]) => value !== undefined && value !== current.get(field),
   )
-  return changed.length > 0 ? [withEdit(store, row, Object.fromEntries(changed), at)] : []
+  return changed.length > 0 ? [withEdit(store, row, Object.fromEntries(changed))] : []
 }
